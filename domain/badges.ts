@@ -1,0 +1,43 @@
+import { computeRemainingKm, sumDistanceKm } from "./distance";
+import type { Badge, Driver, Trip } from "./schemas";
+import { filterTripsByDriver } from "./trips";
+
+const FIXED_MILESTONES_KM = [100, 250, 500, 1000, 1500, 2000, 3000, 5000];
+
+/** Returns the fixed milestones and `goalKm` in ascending order, without duplicates. */
+export function listMilestonesKm(goalKm: number): number[] {
+  return [...new Set([...FIXED_MILESTONES_KM, goalKm])].sort((left, right) => left - right);
+}
+
+type NextMilestone = {
+  milestoneKm: number;
+  /** The last milestone reached, or 0. */
+  previousKm: number;
+  remainingKm: number;
+};
+
+/** Returns null once every milestone is reached. */
+export function findNextMilestone(totalKm: number, goalKm: number): NextMilestone | null {
+  const milestonesKm = listMilestonesKm(goalKm);
+  const milestoneKm = milestonesKm.find((km) => km > totalKm);
+  if (milestoneKm === undefined) return null;
+  const previousKm = milestonesKm.findLast((km) => km <= totalKm) ?? 0;
+  return { milestoneKm, previousKm, remainingKm: computeRemainingKm(totalKm, milestoneKm) };
+}
+
+/** Returns the badges that `trips` earn for `driver`. Those in `knownBadges` keep their date. */
+export function evaluateBadges(
+  driver: Driver,
+  trips: Trip[],
+  knownBadges: Badge[],
+  now: Date,
+): Badge[] {
+  const totalKm = sumDistanceKm(filterTripsByDriver(trips, driver.id));
+  const driverBadges = knownBadges.filter((badge) => badge.driverId === driver.id);
+  return listMilestonesKm(driver.goalKm)
+    .filter((milestoneKm) => milestoneKm <= totalKm)
+    .map((milestoneKm) => {
+      const knownBadge = driverBadges.find((badge) => badge.milestoneKm === milestoneKm);
+      return knownBadge ?? { driverId: driver.id, milestoneKm, earnedAt: now.toISOString() };
+    });
+}

@@ -1,0 +1,49 @@
+import { MAX_PLACE_LENGTH, type Trip } from "./schemas";
+
+/** A trip before it is saved. Its id is fixed, so saving it twice yields one trip. */
+export type TripDraft = Omit<Trip, "updatedAt">;
+
+export type PlaceFieldName = "fromLabel" | "toLabel";
+
+type RequiredDraftFields = Pick<Trip, "id" | "driverId" | "vehicleId" | "startAt">;
+
+export function createTripDraft(fields: RequiredDraftFields & Partial<TripDraft>): TripDraft {
+  return {
+    durationMin: 0,
+    fromLabel: "",
+    toLabel: "",
+    distanceKm: 0,
+    source: "manual",
+    night: false,
+    weather: [],
+    roads: [],
+    manoeuvres: { reverse: 0, hillStart: 0, parallelPark: 0, anglePark: 0, bayPark: 0, uTurn: 0 },
+    tagIds: [],
+    notes: "",
+    ...fields,
+  };
+}
+
+export function filterTripsByDriver(trips: Trip[], driverId: string): Trip[] {
+  return trips.filter((trip) => trip.driverId === driverId);
+}
+
+/** The id breaks ties, so the order does not depend on the order of `trips`. */
+export function sortTripsNewestFirst(trips: Trip[]): Trip[] {
+  return [...trips].sort((left, right) => {
+    if (left.startAt !== right.startAt) return left.startAt < right.startAt ? 1 : -1;
+    return left.id < right.id ? 1 : -1;
+  });
+}
+
+/** Returns text such as "Home → Market" or "To Market", or "" if the trip has no places. */
+export function describeRoute({ fromLabel, toLabel }: Pick<Trip, PlaceFieldName>): string {
+  if (fromLabel && toLabel) return `${fromLabel} → ${toLabel}`;
+  if (fromLabel) return `From ${fromLabel}`;
+  return toLabel ? `To ${toLabel}` : "";
+}
+
+/** Fits an `address` from the geocoder into a place field. */
+export function truncatePlaceLabel(address: string): string {
+  return address.slice(0, MAX_PLACE_LENGTH);
+}

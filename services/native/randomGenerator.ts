@@ -1,0 +1,5 @@
+import { randomUUID } from "expo-crypto";
+
+import type { RandomGenerator } from "../randomGenerator";
+
+export const randomGenerator: RandomGenerator = { createUuid: () => randomUUID() };

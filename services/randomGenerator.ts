@@ -1,0 +1,3 @@
+export type RandomGenerator = {
+  createUuid(): string;
+};

@@ -1,0 +1,55 @@
+import { findById } from "@/domain/collections";
+import { normalizeTripLog, type TripLog } from "@/domain/tripLog";
+
+import { initializeDatabase, removeUnreferencedKeys } from "./persistence/maintenance";
+import { readTripLog, writeTripLogChange } from "./persistence/tripLog";
+import { reconcileLocationTask } from "./recorder/controls";
+import { clearSavedRecording, loadRecordingChunks } from "./recorder/recordingState";
+import { getCurrentDate, type Stores } from "./state";
+
+/** Loads everything that the UI needs. A failure sets `loadStatus`, rejects and overwrites nothing. */
+export async function loadStores(stores: Stores): Promise<void> {
+  try {
+    const log = await stores.database.runExclusive(() => readStoredData(stores));
+    await reconcileLocationTask(stores);
+    stores.tripLog.setState({ ...log, loadStatus: "ready" });
+  } catch (error) {
+    stores.tripLog.setState({ loadStatus: "failed", loadError: String(error) });
+    throw error;
+  }
+}
+
+async function readStoredData(stores: Stores): Promise<TripLog> {
+  const { database, services } = stores;
+  if (!(await database.loadGeneration())) {
+    await initializeDatabase(database, services.randomGenerator.createUuid());
+  }
+  const storedLog = await readTripLog(database.getGeneration());
+  await loadRecordingChunks(stores);
+
+  const { recording } = stores.recorder.getState();
+  if (recording && findById(storedLog.trips, recording.id)) await clearSavedRecording(stores);
+
+  const log = normalizeTripLog(storedLog, getCurrentDate(stores));
+  // A full disk must not prevent reading. The next launch derives the same values again.
+  await Promise.allSettled([writeTripLogChange(database.getGeneration(), storedLog, log)]);
+  return log;
+}
+
+/** Removes stored data that nothing refers to. It is safe only after a fully successful load. */
+function removeOrphanedData(stores: Stores): Promise<void> {
+  return stores.database.runExclusive(async () => {
+    const { trips, undoableDeletions } = stores.tripLog.getState();
+    const referencedTrips = [...trips, ...undoableDeletions.map((deletion) => deletion.trip)];
+    await removeUnreferencedKeys(stores.database.getGeneration(), {
+      tripIds: referencedTrips.map((trip) => trip.id),
+      chunkCount: stores.recorder.getState().chunkCount,
+    });
+  });
+}
+
+/** The launch sequence of the UI. A headless location task runs none of it. */
+export async function launchApp(stores: Stores): Promise<void> {
+  // `loadStatus` reports a failed load, and the next launch retries a failed removal.
+  await Promise.allSettled([loadStores(stores).then(() => removeOrphanedData(stores))]);
+}

@@ -1,0 +1,68 @@
+import { z } from "zod";
+
+import { type Recording, recordingSchema } from "@/domain/recording";
+import { RETAINED_POINT_COUNT } from "@/domain/track/filter";
+import type { TrackPoint } from "@/domain/track/geometry";
+
+import { type Generation, readValue, removeValues, writeValue } from "./generation";
+import { getRecordingChunkKey, listRecordingChunkKeys, RECORDING_KEY } from "./keys";
+import { decodeTrack, encodedTrackSchema, encodeTrack } from "./trackEncoding";
+
+const CHUNK_POINT_COUNT = 100;
+
+const rowSchema = recordingSchema
+  .extend({ recentPoints: encodedTrackSchema, chunkCount: z.int().nonnegative() })
+  .nullable();
+
+/** The track of `recording` is the points of `chunkCount` chunks, then its `recentPoints`. */
+type RecordingRow = { recording: Recording; chunkCount: number };
+
+/** Reads no chunk, so the cost of a headless launch does not grow with the drive. */
+export async function readRecordingRow(generation: Generation): Promise<RecordingRow | null> {
+  const row = await readValue(generation, RECORDING_KEY, rowSchema);
+  if (!row) return null;
+  const { chunkCount, recentPoints, ...fields } = row;
+  return { recording: { ...fields, recentPoints: decodeTrack(recentPoints) }, chunkCount };
+}
+
+export function readRecordingChunks(
+  generation: Generation,
+  chunkCount: number,
+): Promise<TrackPoint[][]> {
+  return Promise.all(
+    listRecordingChunkKeys(chunkCount).map(async (key) =>
+      decodeTrack(await readValue(generation, key, encodedTrackSchema)),
+    ),
+  );
+}
+
+/**
+ * Moves each full chunk out of `recentPoints`, then writes the row, which commits them. Resolves to
+ * the stored row and the chunks that this call wrote.
+ */
+export async function writeRecording(
+  generation: Generation,
+  row: RecordingRow,
+): Promise<RecordingRow & { newChunks: TrackPoint[][] }> {
+  const recentPoints = [...row.recording.recentPoints];
+  const newChunks: TrackPoint[][] = [];
+  let { chunkCount } = row;
+  while (recentPoints.length >= CHUNK_POINT_COUNT + RETAINED_POINT_COUNT) {
+    const chunk = recentPoints.splice(0, CHUNK_POINT_COUNT);
+    await writeValue(generation, getRecordingChunkKey(chunkCount), encodeTrack(chunk));
+    newChunks.push(chunk);
+    chunkCount += 1;
+  }
+  await writeValue(generation, RECORDING_KEY, {
+    ...row.recording,
+    recentPoints: encodeTrack(recentPoints),
+    chunkCount,
+  });
+  return { recording: { ...row.recording, recentPoints }, chunkCount, newChunks };
+}
+
+export async function removeRecording(generation: Generation, chunkCount: number): Promise<void> {
+  await removeValues(generation, [RECORDING_KEY]);
+  // The removal is committed. The next launch removes the chunks that remain after a failure.
+  await Promise.allSettled([removeValues(generation, listRecordingChunkKeys(chunkCount))]);
+}

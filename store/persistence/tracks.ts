@@ -1,0 +1,27 @@
+import { downsampleTrack, type TrackPoint } from "@/domain/track/geometry";
+
+import { type Generation, readValue, removeValues, writeValue } from "./generation";
+import { getTrackKey } from "./keys";
+import { decodeTrack, encodedTrackSchema, encodeTrack } from "./trackEncoding";
+
+/** Exceeds one point a second for the longest valid trip (24 h), and fits in one stored value. */
+export const MAX_TRACK_POINT_COUNT = 90_000;
+
+/** Resolves to an empty array if the trip has no track. */
+export async function readTrack(generation: Generation, tripId: string): Promise<TrackPoint[]> {
+  const encoded = await readValue(generation, getTrackKey(tripId), encodedTrackSchema.nullable());
+  return decodeTrack(encoded ?? []);
+}
+
+export function writeTrack(
+  generation: Generation,
+  tripId: string,
+  points: TrackPoint[],
+): Promise<void> {
+  const encoded = encodeTrack(downsampleTrack(points, MAX_TRACK_POINT_COUNT));
+  return writeValue(generation, getTrackKey(tripId), encoded);
+}
+
+export function removeTracks(generation: Generation, tripIds: string[]): Promise<void> {
+  return removeValues(generation, tripIds.map(getTrackKey));
+}

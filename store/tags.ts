@@ -1,0 +1,18 @@
+import { type Tag, tagSchema } from "@/domain/schemas";
+import { findTagByName } from "@/domain/tags";
+
+import { commitChange } from "./commit";
+import type { Stores } from "./state";
+
+/** Resolves to the tag called `name`, ignoring case, and creates it if there is none. */
+export function findOrCreateTag(stores: Stores, name: string): Promise<Tag> {
+  return stores.database.runExclusive(async () => {
+    const { tags } = stores.tripLog.getState();
+    const existingTag = findTagByName(tags, name);
+    if (existingTag) return existingTag;
+
+    const tag = tagSchema.parse({ id: stores.services.randomGenerator.createUuid(), name });
+    await commitChange(stores, { tags: [...tags, tag] });
+    return tag;
+  });
+}

@@ -1,0 +1,18 @@
+import type { Services } from "@/services";
+
+import { FakeClock } from "./clock";
+import { FakeGeocoder } from "./geocoder";
+import { FakeKeyValueStorage } from "./keyValueStorage";
+import { FakeLocationTracker } from "./locationTracker";
+import { FakeRandomGenerator } from "./randomGenerator";
+import { FakeSystemSettings } from "./systemSettings";
+
+/** One simulated device. It imports no React Native module, so it also runs in plain Node. */
+export class FakeServices implements Services {
+  readonly clock = new FakeClock();
+  readonly geocoder = new FakeGeocoder();
+  readonly keyValueStorage = new FakeKeyValueStorage();
+  readonly locationTracker = new FakeLocationTracker();
+  readonly randomGenerator = new FakeRandomGenerator();
+  readonly systemSettings = new FakeSystemSettings();
+}
