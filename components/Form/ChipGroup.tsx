@@ -1,0 +1,13 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "@/constants/layout";
+
+/** Wraps chips onto as many lines as they need. */
+export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.group}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+});

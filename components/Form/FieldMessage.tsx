@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/AppText";
+
+export type FieldMessageProps = {
+  error?: string;
+  /** Shown only while there is no error. */
+  hint?: string;
+};
+
+export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement | null {
+  if (!error && !hint) return null;
+  return (
+    <AppText
+      role={error ? "alert" : undefined}
+      aria-live="polite"
+      variant="caption"
+      color={error ? "danger" : "textMuted"}
+      style={styles.message}
+    >
+      {error ?? hint}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { marginTop: 6 },
+});

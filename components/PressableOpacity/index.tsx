@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from "react-native";
+
+export type PressableOpacityProps = Omit<PressableProps, "style" | "onPress"> & {
+  style?: StyleProp<ViewStyle>;
+  onPress(): void;
+};
+
+/** The base of every control: a button by default, with pressed and disabled feedback. */
+export function PressableOpacity({
+  style,
+  onPress,
+  ...props
+}: PressableOpacityProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      onPress={() => onPress()}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.4 },
+});
