@@ -1,0 +1,32 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+
+import { useTripLog } from "@/context/StoresContext";
+
+import { DriverFormScreen } from "../screens/DriverForm";
+import { LoadErrorScreen } from "../screens/LoadError";
+import { TripFormScreen } from "../screens/TripForm";
+import { VehicleFormScreen } from "../screens/VehicleForm";
+import type { StackParams } from "./routes";
+import { Tabs } from "./Tabs";
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+/** No screen is a native modal, because one would cover the sheets and toasts. */
+export function RootStack(): ReactElement {
+  const hasLoadFailed = useTripLog((log) => log.loadStatus === "failed");
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {hasLoadFailed ? (
+        <Stack.Screen name="LoadError" component={LoadErrorScreen} />
+      ) : (
+        <>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="TripForm" component={TripFormScreen} />
+          <Stack.Screen name="DriverForm" component={DriverFormScreen} />
+          <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,43 @@
+import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { type ReactElement, useState } from "react";
+
+import { SheetProvider } from "@/components/Sheet/SheetProvider";
+import { THEMES } from "@/constants/themes";
+import { useTripLog } from "@/context/StoresContext";
+import { ThemeContext } from "@/context/ThemeContext";
+
+import { buildNavigationTheme } from "../navigation/navigationTheme";
+import { RootStack } from "../navigation/RootStack";
+import type { StackParams } from "../navigation/routes";
+import { SystemAppearance } from "./SystemAppearance";
+import { Toaster } from "./Toaster";
+import { useAppFonts } from "./useAppFonts";
+
+/** Renders nothing under the splash screen until the stored theme is known, so none other shows. */
+export function AppShell(): ReactElement | null {
+  const areFontsReady = useAppFonts();
+  const isLoading = useTripLog((log) => log.loadStatus === "loading");
+  const theme = useTripLog((log) => THEMES[log.settings.themeId]);
+  const navigationRef = useNavigationContainerRef<StackParams>();
+  const [routeName, setRouteName] = useState<string | undefined>("Trips");
+  if (isLoading || !areFontsReady) return null;
+
+  return (
+    <ThemeContext value={theme}>
+      <SystemAppearance />
+      <NavigationContainer
+        ref={navigationRef}
+        theme={buildNavigationTheme(theme)}
+        documentTitle={{ enabled: false }}
+        onReady={hideSplashScreen}
+        onStateChange={() => setRouteName(navigationRef.getCurrentRoute()?.name)}
+      >
+        <SheetProvider>
+          <RootStack />
+          <Toaster hasFloatingButton={routeName === "Trips"} />
+        </SheetProvider>
+      </NavigationContainer>
+    </ThemeContext>
+  );
+}

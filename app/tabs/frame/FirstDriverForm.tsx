@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { ActionButton } from "@/components/ActionButton";
+import { GoalFields, NameField } from "@/components/DriverForm/DriverFields";
+import { useDriverForm } from "@/components/DriverForm/useDriverForm";
+import { EmptyState } from "@/components/EmptyState";
+import { RoadIllustration } from "@/components/RoadIllustration";
+import { FormBody } from "@/components/Screen/ScrollBody";
+import { SIZE, SPACING } from "@/constants/layout";
+import { useTheme } from "@/context/ThemeContext";
+
+export function FirstDriverForm(): ReactElement {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const { form, save } = useDriverForm(undefined);
+
+  return (
+    <View style={[styles.fill, { paddingTop: insets.top }]}>
+      <FormBody>
+        <View>
+          <EmptyState
+            illustration={<RoadIllustration markerText="0" />}
+            title="Add your first driver"
+            message={
+              "Kilopost counts every practice kilometre.\nNo account. Everything stays on this phone."
+            }
+          />
+        </View>
+        <NameField form={form} />
+        <GoalFields form={form} />
+      </FormBody>
+      <KeyboardStickyView offset={{ opened: SIZE.tabBar + insets.bottom }}>
+        <View style={[styles.footer, { backgroundColor: theme.background }]}>
+          <ActionButton label="Get started" isBusy={save.isRunning} onPress={save.run} />
+        </View>
+      </KeyboardStickyView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  footer: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});

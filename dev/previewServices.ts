@@ -1,0 +1,39 @@
+import type { Services } from "@/services";
+import { clock } from "@/services/native/clock";
+import { keyValueStorage } from "@/services/native/keyValueStorage";
+import { randomGenerator } from "@/services/native/randomGenerator";
+import type { PlatformViews } from "@/services/platformViews";
+import { FakeKeyValueStorage } from "@/test/fakes/keyValueStorage";
+import { FakeSystemSettings } from "@/test/fakes/systemSettings";
+import { seedStorage } from "@/test/stores";
+
+import { options } from "./options";
+import { buildDataSet } from "./sampleData/dataSets";
+import { BrowserDateTimePicker } from "./standIns/BrowserDateTimePicker";
+import { sampleGeocoder } from "./standIns/sampleGeocoder";
+import { SimulatedLocationTracker } from "./standIns/SimulatedLocationTracker";
+
+export const previewViews: PlatformViews = { DateTimePicker: BrowserDateTimePicker };
+
+/** Sample data and storage faults use memory, so they never replace the data in localStorage. */
+export async function createPreviewServices(): Promise<Services> {
+  const memoryStorage = new FakeKeyValueStorage();
+  const isInMemory = options.data !== undefined || options.storage !== undefined;
+  const services: Services = {
+    clock,
+    geocoder: sampleGeocoder,
+    keyValueStorage: isInMemory ? memoryStorage : keyValueStorage,
+    locationTracker: new SimulatedLocationTracker(),
+    randomGenerator,
+    systemSettings: new FakeSystemSettings(),
+  };
+
+  if (options.data) {
+    const dataSet = buildDataSet(options.data, clock.getTimeMs());
+    const settings = { ...dataSet.settings, themeId: options.theme ?? "lagoon" };
+    await seedStorage(services, { ...dataSet, settings });
+  }
+  if (options.storage === "full") memoryStorage.remainingWriteCount = 0;
+  if (options.storage === "unreadable") memoryStorage.isReadFailing = true;
+  return services;
+}
