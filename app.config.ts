@@ -54,6 +54,14 @@ const config: ExpoConfig = {
       { image: "./assets/splash-icon.png", imageWidth: 200, backgroundColor: BRAND_COLOR },
     ],
     [
+      "expo-image-picker",
+      {
+        cameraPermission: "Kilopost uses the camera to take a driver’s photo.",
+        photosPermission: "Kilopost uses the picture that you choose as a driver’s photo.",
+        microphonePermission: false,
+      },
+    ],
+    [
       "expo-location",
       {
         locationWhenInUsePermission:

@@ -14,9 +14,9 @@ export function findUnusedAvatarColorIndex(drivers: Pick<Driver, "avatarColorInd
   return index;
 }
 
-const LETTER_WITH_MARKS = /[\p{L}\p{N}]\p{M}*/u;
+const LETTER_WITH_MARKS = /\p{L}\p{M}*/u;
 
-/** Splits `name` at white space and omits words without a letter or digit, such as emoji. */
+/** Splits `name` at white space and omits words without a letter, such as emoji. */
 function splitNameWords(name: string): string[] {
   return name.split(/\s+/).filter((word) => LETTER_WITH_MARKS.test(word));
 }

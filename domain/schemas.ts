@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { photoCropSchema } from "./photo/crop";
+
 export const MAX_NAME_LENGTH = 40;
 export const MAX_PLATE_LENGTH = 20;
 export const MAX_TAG_LENGTH = 24;
@@ -33,6 +35,8 @@ export const driverSchema = z.object({
   name: z.string().min(1).max(MAX_NAME_LENGTH),
   /** Relative to the document directory, whose absolute path changes with iOS updates. */
   photoUri: z.string().nullable(),
+  /** The crop of the uncropped copy that produced the photo. */
+  photoCrop: photoCropSchema.optional(),
   scheme: z.enum(SCHEMES),
   goalKm: z.number().min(1).max(MAX_GOAL_KM),
   createdAt: timestampSchema,

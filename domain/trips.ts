@@ -1,3 +1,5 @@
+import { truncateText } from "@/utils/truncateText";
+
 import { MAX_PLACE_LENGTH, type Trip } from "./schemas";
 
 /** A trip before it is saved. Its id is fixed, so saving it twice yields one trip. */
@@ -45,5 +47,5 @@ export function describeRoute({ fromLabel, toLabel }: Pick<Trip, PlaceFieldName>
 
 /** Fits an `address` from the geocoder into a place field. */
 export function truncatePlaceLabel(address: string): string {
-  return address.slice(0, MAX_PLACE_LENGTH);
+  return truncateText(address, MAX_PLACE_LENGTH);
 }

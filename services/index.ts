@@ -1,7 +1,10 @@
 import type { Clock } from "./clock";
 import type { Geocoder } from "./geocoder";
+import type { ImageEditor } from "./imageEditor";
 import type { KeyValueStorage } from "./keyValueStorage";
 import type { LocationTracker } from "./locationTracker";
+import type { PhotoPicker } from "./photoPicker";
+import type { PhotoStorage } from "./photoStorage";
 import type { RandomGenerator } from "./randomGenerator";
 import type { SystemSettings } from "./systemSettings";
 
@@ -9,8 +12,11 @@ import type { SystemSettings } from "./systemSettings";
 export type Services = {
   clock: Clock;
   geocoder: Geocoder;
+  imageEditor: ImageEditor;
   keyValueStorage: KeyValueStorage;
   locationTracker: LocationTracker;
+  photoPicker: PhotoPicker;
+  photoStorage: PhotoStorage;
   randomGenerator: RandomGenerator;
   systemSettings: SystemSettings;
 };

@@ -27,9 +27,9 @@ export async function commitChange(stores: Stores, change: Partial<TripLog>): Pr
 /** Queues a change that `buildChange` computes from the trip log at the time that it runs. */
 export function updateTripLog(
   stores: Stores,
-  buildChange: (log: TripLog) => Partial<TripLog>,
+  buildChange: (log: TripLog) => Partial<TripLog> | Promise<Partial<TripLog>>,
 ): Promise<void> {
-  return stores.database.runExclusive(() =>
-    commitChange(stores, buildChange(stores.tripLog.getState())),
+  return stores.database.runExclusive(async () =>
+    commitChange(stores, await buildChange(stores.tripLog.getState())),
   );
 }

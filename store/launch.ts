@@ -1,7 +1,8 @@
 import { findById } from "@/domain/collections";
 import { normalizeTripLog, type TripLog } from "@/domain/tripLog";
 
-import { initializeDatabase, removeUnreferencedKeys } from "./persistence/maintenance";
+import { removeOrphanedData } from "./cleanup";
+import { initializeDatabase } from "./persistence/maintenance";
 import { readTripLog, writeTripLogChange } from "./persistence/tripLog";
 import { reconcileLocationTask } from "./recorder/controls";
 import { clearSavedRecording, loadRecordingChunks } from "./recorder/recordingState";
@@ -36,20 +37,9 @@ async function readStoredData(stores: Stores): Promise<TripLog> {
   return log;
 }
 
-/** Removes stored data that nothing refers to. It is safe only after a fully successful load. */
-function removeOrphanedData(stores: Stores): Promise<void> {
-  return stores.database.runExclusive(async () => {
-    const { trips, undoableDeletions } = stores.tripLog.getState();
-    const referencedTrips = [...trips, ...undoableDeletions.map((deletion) => deletion.trip)];
-    await removeUnreferencedKeys(stores.database.getGeneration(), {
-      tripIds: referencedTrips.map((trip) => trip.id),
-      chunkCount: stores.recorder.getState().chunkCount,
-    });
-  });
-}
-
 /** The launch sequence of the UI. A headless location task runs none of it. */
 export async function launchApp(stores: Stores): Promise<void> {
-  // `loadStatus` reports a failed load, and the next launch retries a failed removal.
-  await Promise.allSettled([loadStores(stores).then(() => removeOrphanedData(stores))]);
+  // `loadStatus` reports a failure.
+  await Promise.allSettled([loadStores(stores)]);
+  await removeOrphanedData(stores);
 }

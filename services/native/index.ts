@@ -3,16 +3,22 @@ import type { PlatformViews } from "../platformViews";
 import { clock } from "./clock";
 import { DateTimePicker } from "./DateTimePicker";
 import { geocoder } from "./geocoder";
+import { imageEditor } from "./imageEditor";
 import { keyValueStorage } from "./keyValueStorage";
 import { locationTracker } from "./locationTracker";
+import { photoPicker } from "./photoPicker";
+import { photoStorage } from "./photoStorage";
 import { randomGenerator } from "./randomGenerator";
 import { systemSettings } from "./systemSettings";
 
 export const nativeServices: Services = {
   clock,
   geocoder,
+  imageEditor,
   keyValueStorage,
   locationTracker,
+  photoPicker,
+  photoStorage,
   randomGenerator,
   systemSettings,
 };

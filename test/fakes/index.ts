@@ -2,8 +2,11 @@ import type { Services } from "@/services";
 
 import { FakeClock } from "./clock";
 import { FakeGeocoder } from "./geocoder";
+import { FakeImageEditor } from "./imageEditor";
 import { FakeKeyValueStorage } from "./keyValueStorage";
 import { FakeLocationTracker } from "./locationTracker";
+import { FakePhotoPicker } from "./photoPicker";
+import { FakePhotoStorage } from "./photoStorage";
 import { FakeRandomGenerator } from "./randomGenerator";
 import { FakeSystemSettings } from "./systemSettings";
 
@@ -13,6 +16,9 @@ export class FakeServices implements Services {
   readonly geocoder = new FakeGeocoder();
   readonly keyValueStorage = new FakeKeyValueStorage();
   readonly locationTracker = new FakeLocationTracker();
+  readonly photoPicker = new FakePhotoPicker();
+  readonly photoStorage = new FakePhotoStorage();
+  readonly imageEditor = new FakeImageEditor(this.photoStorage);
   readonly randomGenerator = new FakeRandomGenerator();
   readonly systemSettings = new FakeSystemSettings();
 }
