@@ -14,7 +14,12 @@ const UNCOMPILED_PACKAGES = [
 ];
 
 const sharedConfig = {
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/$1",
+    // Metro resolves this subpath to the source. Its build would load a second gesture registry.
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+  },
   modulePathIgnorePatterns: ["<rootDir>/dist", "<rootDir>/dev/dist"],
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNCOMPILED_PACKAGES.join("|")}))`,

@@ -12,4 +12,6 @@ export const SIZE = {
   floatingButton: 58,
 } as const;
 
+export const AVATAR_SIZE = { header: 32, list: 50 } as const;
+
 export const ANIMATION_DURATION_MS = 200;

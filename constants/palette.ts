@@ -7,6 +7,9 @@ export const MARKER_STONE_COLOR = "#FFFFFF";
 export const MARKER_TEXT_COLOR = "#0F1D1C";
 export const FLOATING_SHADOW = "0 6px 16px rgba(0, 0, 0, 0.22)";
 
+/** Shows through the transparent areas of a photo. */
+export const PHOTO_BACKGROUND_COLOR = "#E4EBEB";
+
 /** The backgrounds of initials, which are drawn in the `onHero` colour. */
 export const AVATAR_COLORS = ["#B83280", "#3B5BDB", "#00776D", "#B4500B", "#7B3FC4", "#44760C"];
 

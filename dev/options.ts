@@ -8,6 +8,7 @@ export const SCENARIO_SCHEMAS = {
   theme: z.enum(THEME_IDS),
   location: z.enum(["denied", "blocked", "approximate", "servicesOff"]),
   gps: z.enum(["fast", "none"]),
+  camera: z.enum(["denied", "blocked", "none"]),
   network: z.enum(["offline"]),
   storage: z.enum(["full", "unreadable"]),
 };

@@ -1,5 +1,6 @@
 import type { Services } from "@/services";
 import { clock } from "@/services/native/clock";
+import { imageEditor } from "@/services/native/imageEditor";
 import { keyValueStorage } from "@/services/native/keyValueStorage";
 import { randomGenerator } from "@/services/native/randomGenerator";
 import type { PlatformViews } from "@/services/platformViews";
@@ -9,7 +10,10 @@ import { seedStorage } from "@/test/stores";
 
 import { options } from "./options";
 import { buildDataSet } from "./sampleData/dataSets";
+import { drawPortrait, PORTRAIT_PHOTO_URI } from "./sampleData/portrait";
 import { BrowserDateTimePicker } from "./standIns/BrowserDateTimePicker";
+import { browserPhotoPicker } from "./standIns/browserPhotoPicker";
+import { createBrowserPhotoStorage } from "./standIns/browserPhotoStorage";
 import { sampleGeocoder } from "./standIns/sampleGeocoder";
 import { SimulatedLocationTracker } from "./standIns/SimulatedLocationTracker";
 
@@ -22,8 +26,11 @@ export async function createPreviewServices(): Promise<Services> {
   const services: Services = {
     clock,
     geocoder: sampleGeocoder,
+    imageEditor,
     keyValueStorage: isInMemory ? memoryStorage : keyValueStorage,
     locationTracker: new SimulatedLocationTracker(),
+    photoPicker: browserPhotoPicker,
+    photoStorage: await createBrowserPhotoStorage(!isInMemory),
     randomGenerator,
     systemSettings: new FakeSystemSettings(),
   };
@@ -31,6 +38,7 @@ export async function createPreviewServices(): Promise<Services> {
   if (options.data) {
     const dataSet = buildDataSet(options.data, clock.getTimeMs());
     const settings = { ...dataSet.settings, themeId: options.theme ?? "lagoon" };
+    await services.photoStorage.copyFile(drawPortrait(), PORTRAIT_PHOTO_URI);
     await seedStorage(services, { ...dataSet, settings });
   }
   if (options.storage === "full") memoryStorage.remainingWriteCount = 0;

@@ -9,10 +9,11 @@ export type AsyncAction<Args extends unknown[] = []> = {
   isRunning: boolean;
 };
 
-/** Ignores calls while `action` is running, and shows `errorMessage` in a toast if it rejects. */
+/** Ignores calls while `action` is running, and passes `errorMessage` to `showError` if it rejects. */
 export function useAsyncAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
   errorMessage: string,
+  showError: (message: string) => void = showErrorToast,
 ): AsyncAction<Args> {
   const [isRunning, setIsRunning] = useState(false);
   // State updates are asynchronous, so only a ref can block the second call of a double tap.
@@ -25,7 +26,7 @@ export function useAsyncAction<Args extends unknown[]>(
     try {
       await action(...args);
     } catch {
-      showErrorToast(errorMessage);
+      showError(errorMessage);
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);

@@ -61,3 +61,8 @@ export async function returnToForeground() {
   await act(async () => listeners.forEach((listener) => listener("active")));
   await advanceTimers();
 }
+
+export async function openMenuCard(title: string) {
+  await openTab("More");
+  await pressButton(title);
+}

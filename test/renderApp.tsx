@@ -17,6 +17,8 @@ export async function advanceTimers(durationMs = 0) {
 /** Mounts the UI on the device `services`, in a new process unless `stores` is given. */
 export async function mountApp(services = new FakeServices(), stores = createStores(services)) {
   render(<App stores={stores} views={fakeViews} />);
+  // The first pass completes the load, and the second the effects of the screens that it mounts.
+  await advanceTimers();
   await advanceTimers();
   return { services, stores };
 }

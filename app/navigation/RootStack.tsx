@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTripLog } from "@/context/StoresContext";
 
 import { DriverFormScreen } from "../screens/DriverForm";
+import { DriversScreen } from "../screens/Drivers";
 import { LoadErrorScreen } from "../screens/LoadError";
 import { TripFormScreen } from "../screens/TripForm";
 import { VehicleFormScreen } from "../screens/VehicleForm";
@@ -25,6 +26,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="TripForm" component={TripFormScreen} />
           <Stack.Screen name="DriverForm" component={DriverFormScreen} />
           <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
+          <Stack.Screen name="Drivers" component={DriversScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -1,21 +1,31 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 
+import { useTripLog } from "@/context/StoresContext";
+import { useInterruptedDriverForm } from "@/hooks/useInterruptedDriverForm";
+
 import { TabFrame } from "../tabs/frame/TabFrame";
+import { MoreTab } from "../tabs/more";
 import { RecordTab } from "../tabs/record";
 import { TripsTab } from "../tabs/trips";
-import type { TabParams } from "./routes";
+import type { ScreenProps, TabParams } from "./routes";
 import { TabBar } from "./TabBar";
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-export function Tabs(): ReactElement {
+export function Tabs({ navigation }: ScreenProps<"Tabs">): ReactElement {
+  const hasDrivers = useTripLog((log) => log.drivers.length > 0);
+  useInterruptedDriverForm(({ driverId }) => {
+    // Without drivers, every tab already shows the form.
+    if (hasDrivers) navigation.navigate("DriverForm", { driverId });
+  });
+
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Trips">{() => <TabFrame Content={TripsTab} />}</Tab.Screen>
       <Tab.Screen name="Record">{() => <TabFrame Content={RecordTab} />}</Tab.Screen>
       <Tab.Screen name="Stats">{() => <TabFrame Content={() => null} />}</Tab.Screen>
-      <Tab.Screen name="More">{() => <TabFrame Content={() => null} />}</Tab.Screen>
+      <Tab.Screen name="More">{() => <TabFrame Content={MoreTab} />}</Tab.Screen>
     </Tab.Navigator>
   );
 }

@@ -22,6 +22,7 @@ export type StackParams = {
   DriverForm: { driverId?: string };
   /** If no vehicle has `vehicleId`, the form adds one with that id. */
   VehicleForm: { vehicleId: string };
+  Drivers: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

@@ -2,7 +2,6 @@ import { NavigationContainer, useNavigationContainerRef } from "@react-navigatio
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactElement, useState } from "react";
 
-import { SheetProvider } from "@/components/Sheet/SheetProvider";
 import { THEMES } from "@/constants/themes";
 import { useTripLog } from "@/context/StoresContext";
 import { ThemeContext } from "@/context/ThemeContext";
@@ -10,6 +9,7 @@ import { ThemeContext } from "@/context/ThemeContext";
 import { buildNavigationTheme } from "../navigation/navigationTheme";
 import { RootStack } from "../navigation/RootStack";
 import type { StackParams } from "../navigation/routes";
+import { OverlayProvider } from "./OverlayProvider";
 import { SystemAppearance } from "./SystemAppearance";
 import { Toaster } from "./Toaster";
 import { useAppFonts } from "./useAppFonts";
@@ -33,10 +33,10 @@ export function AppShell(): ReactElement | null {
         onReady={hideSplashScreen}
         onStateChange={() => setRouteName(navigationRef.getCurrentRoute()?.name)}
       >
-        <SheetProvider>
+        <OverlayProvider>
           <RootStack />
           <Toaster hasFloatingButton={routeName === "Trips"} />
-        </SheetProvider>
+        </OverlayProvider>
       </NavigationContainer>
     </ThemeContext>
   );

@@ -13,31 +13,37 @@ import {
 import type { Driver } from "@/domain/schemas";
 import { type AsyncAction, useAsyncAction } from "@/hooks/useAsyncAction";
 import { saveDriver } from "@/store/drivers";
+import type { EditedPhoto } from "@/store/photos/editing";
 
 export type DriverForm = {
+  /** The stored driver, or undefined for a new one. */
+  driver: Driver | undefined;
   form: UseFormReturn<DriverFormInput, unknown, DriverFormOutput>;
+  /** Undefined while the photo is unchanged, and null once it is removed. */
+  photo: EditedPhoto | null | undefined;
+  setPhoto(photo: EditedPhoto | null): void;
   hasChanges: boolean;
   /** Its optional argument is called after a successful save. */
   save: AsyncAction<[onSaved?: () => void]>;
 };
 
-/** Edits `driver`, or a new driver if it is undefined. */
 export function useDriverForm(driver: Driver | undefined): DriverForm {
   const stores = useStores();
   const [id] = useState(() => driver?.id ?? stores.services.randomGenerator.createUuid());
+  const [photo, setPhoto] = useState<EditedPhoto | null>();
   const form = useForm({
     resolver: zodResolver(driverFormSchema),
     defaultValues: buildDriverFormInput(driver),
   });
 
-  const save = useAsyncAction(
-    (onSaved?: () => void) =>
-      form.handleSubmit(async ({ name, scheme, goalKm }) => {
-        await saveDriver(stores, { id, name, scheme, goalKm });
-        onSaved?.();
-      })(),
-    `The driver could not be saved. ${STORAGE_ADVICE}`,
-  );
+  const save = useAsyncAction((onSaved?: () => void) => {
+    const submitForm = form.handleSubmit(async ({ name, scheme, goalKm }) => {
+      await saveDriver(stores, { id, name, scheme, goalKm, photo });
+      onSaved?.();
+    });
+    return submitForm();
+  }, `The driver could not be saved. ${STORAGE_ADVICE}`);
 
-  return { form, hasChanges: form.formState.isDirty, save };
+  const hasChanges = form.formState.isDirty || photo !== undefined;
+  return { driver, form, photo, setPhoto, hasChanges, save };
 }

@@ -18,11 +18,13 @@ type StackScreenProps = {
   titleAction?: ReactNode;
   /** The main action. It stays at the bottom of the screen, or above the keyboard. */
   footer?: ReactNode;
+  /** Replaces going back in the navigator. */
+  onClose?(): void;
   children: ReactNode;
 };
 
 export function StackScreen(props: StackScreenProps): ReactElement {
-  const { title, isModal, titleAction, footer, children } = props;
+  const { title, isModal, titleAction, footer, onClose, children } = props;
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -35,7 +37,7 @@ export function StackScreen(props: StackScreenProps): ReactElement {
     <CircleButton
       icon={isModal ? "close" : "arrow-left"}
       label={isModal ? "Cancel" : "Back"}
-      onPress={navigation.goBack}
+      onPress={onClose ?? navigation.goBack}
     />
   );
 

@@ -6,7 +6,7 @@ import {
   useBottomSheetModal,
 } from "@gorhom/bottom-sheet";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
-import { BackHandler, Platform, StyleSheet, View, type ViewProps } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/AppText";
@@ -14,6 +14,7 @@ import { CircleButton } from "@/components/CircleButton";
 import { Row } from "@/components/Row";
 import { ANIMATION_DURATION_MS, RADIUS, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
+import { useAndroidBackButton } from "@/hooks/useAndroidBackButton";
 
 export type ModalSheetProps = {
   title: string;
@@ -31,14 +32,7 @@ export function ModalSheet({ title, renderContent, onDismiss }: ModalSheetProps)
   const { dismissAll } = useBottomSheetModal();
 
   useEffect(() => modalRef.current?.present(), []);
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      dismissAll();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [dismissAll]);
+  useAndroidBackButton(dismissAll);
 
   return (
     <BottomSheetModal

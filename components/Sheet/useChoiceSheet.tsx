@@ -6,7 +6,8 @@ import { IconTile } from "@/components/IconTile";
 import { ListItem } from "@/components/ListItem";
 import { PressableOpacity } from "@/components/PressableOpacity";
 import type { IconName } from "@/constants/icons";
-import { useOpenSheet } from "@/context/SheetContext";
+
+import { useOpenSheet } from "./useOpenSheet";
 
 export type Choice<Value> = {
   value: Value;
@@ -20,7 +21,7 @@ export type Choice<Value> = {
   isDestructive?: boolean;
 };
 
-type ChoiceRequest<Value> = { title: string; message?: string; choices: Choice<Value>[] };
+export type ChoiceRequest<Value> = { title: string; message?: string; choices: Choice<Value>[] };
 type OpenChoiceSheet = <Value>(request: ChoiceRequest<Value>) => Promise<Value | undefined>;
 type ChoiceRowProps = { choice: Choice<unknown>; onPress(): void };
 

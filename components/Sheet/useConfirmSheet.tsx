@@ -1,6 +1,7 @@
 import { ActionButton } from "@/components/ActionButton";
 import { AppText } from "@/components/AppText";
-import { useOpenSheet } from "@/context/SheetContext";
+
+import { useOpenSheet } from "./useOpenSheet";
 
 export type Confirmation = {
   title: string;

@@ -3,6 +3,7 @@ import { buildDriver, buildTag, buildTrip, buildVehicle } from "@/test/builders"
 import type { SeedData } from "@/test/stores";
 
 import { generateLog } from "./generateLog";
+import { PORTRAIT_PHOTO_URI } from "./portrait";
 
 type DataSetName = "sample" | "driver" | "single" | "extreme" | "large";
 
@@ -38,7 +39,11 @@ function addSecondDriver(log: Required<SeedData>): SeedData {
     .map((trip) =>
       buildTrip({ ...trip, id: `tom-${trip.id}`, driverId: driver.id, source: "manual" }),
     );
-  return { ...log, drivers: [...log.drivers, driver], trips: [...log.trips, ...trips] };
+  return {
+    ...log,
+    drivers: [buildDriver({ photoUri: PORTRAIT_PHOTO_URI }), driver],
+    trips: [...log.trips, ...trips],
+  };
 }
 
 /** Uses the longest texts and largest numbers that the app accepts, and twelve vehicles. */

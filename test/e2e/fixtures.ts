@@ -1,4 +1,10 @@
-import { expect, type Locator, type Page, test as baseTest } from "@playwright/test";
+import {
+  expect,
+  type FileChooser,
+  type Locator,
+  type Page,
+  test as baseTest,
+} from "@playwright/test";
 
 /** Also fails a test on a console error, an uncaught exception or a request to another host. */
 export const test = baseTest.extend({
@@ -43,4 +49,13 @@ export async function addFirstDriver(page: Page) {
   await getField(page, "Name").fill("Léa Martin");
   await getButton(page, "Get started").click();
   await expect(page.getByText("No trips yet")).toBeVisible();
+}
+
+/** Clicks `button` and answers the file chooser that it opens. */
+export async function uploadFile(button: Locator, file: Parameters<FileChooser["setFiles"]>[0]) {
+  const [fileChooser] = await Promise.all([
+    button.page().waitForEvent("filechooser"),
+    button.click(),
+  ]);
+  await fileChooser.setFiles(file);
 }

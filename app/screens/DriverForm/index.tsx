@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import type { ScreenProps } from "@/app/navigation/routes";
 import { ActionButton } from "@/components/ActionButton";
 import { GoalFields, NameField } from "@/components/DriverForm/DriverFields";
+import { PhotoField } from "@/components/DriverForm/PhotoField";
 import { useDriverForm } from "@/components/DriverForm/useDriverForm";
 import { useDiscardGuard } from "@/components/Form/useDiscardGuard";
 import { FormBody } from "@/components/Screen/ScrollBody";
@@ -12,7 +13,8 @@ import { findById } from "@/domain/collections";
 
 export function DriverFormScreen({ route }: ScreenProps<"DriverForm">): ReactElement {
   const driver = useTripLog((log) => findById(log.drivers, route.params.driverId ?? null));
-  const { form, hasChanges, save } = useDriverForm(driver);
+  const driverForm = useDriverForm(driver);
+  const { form, hasChanges, save } = driverForm;
   const closeScreen = useDiscardGuard(hasChanges);
 
   return (
@@ -27,6 +29,7 @@ export function DriverFormScreen({ route }: ScreenProps<"DriverForm">): ReactEle
       }
     >
       <FormBody>
+        <PhotoField driverForm={driverForm} />
         <NameField form={form} />
         <GoalFields form={form} />
       </FormBody>

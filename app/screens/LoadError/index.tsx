@@ -7,7 +7,7 @@ import { AppText } from "@/components/AppText";
 import { EmptyState } from "@/components/EmptyState";
 import { IconIllustration } from "@/components/IconIllustration";
 import { ScrollBody } from "@/components/Screen/ScrollBody";
-import { useOpenSheet } from "@/context/SheetContext";
+import { useOpenSheet } from "@/components/Sheet/useOpenSheet";
 import { useStores, useTripLog } from "@/context/StoresContext";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { loadStores } from "@/store/launch";

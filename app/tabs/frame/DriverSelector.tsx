@@ -7,19 +7,20 @@ import { AppText } from "@/components/AppText";
 import { PressableCard } from "@/components/Card";
 import { DriverAvatar } from "@/components/DriverAvatar";
 import { DriverSummary } from "@/components/DriverSummary";
+import { Grid } from "@/components/Grid";
 import { Icon } from "@/components/Icon";
 import { PressableOpacity } from "@/components/PressableOpacity";
+import { useOpenSheet } from "@/components/Sheet/useOpenSheet";
 import { STORAGE_ADVICE } from "@/constants/labels";
-import { SIZE } from "@/constants/layout";
+import { AVATAR_SIZE, SIZE } from "@/constants/layout";
 import { COMPACT_MAX_FONT_SCALE } from "@/constants/textStyles";
-import { useOpenSheet } from "@/context/SheetContext";
 import { useStores, useTripLog } from "@/context/StoresContext";
 import { getFirstName } from "@/domain/drivers";
 import type { Driver } from "@/domain/schemas";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { updateSettings } from "@/store/settings";
 
-type Selection = Driver | "add";
+type Selection = Driver | "add" | "manage";
 type DriverOptionsProps = { activeDriver: Driver; onSelect(selection: Selection): void };
 
 export function DriverSelector({ driver }: { driver: Driver }): ReactElement {
@@ -32,6 +33,7 @@ export function DriverSelector({ driver }: { driver: Driver }): ReactElement {
       <DriverOptions activeDriver={driver} onSelect={close} />
     ));
     if (selection === "add") navigation.navigate("DriverForm", {});
+    else if (selection === "manage") navigation.navigate("Drivers");
     else if (selection) await updateSettings(stores, { activeDriverId: selection.id });
   }, `The driver could not be changed. ${STORAGE_ADVICE}`);
 
@@ -41,7 +43,7 @@ export function DriverSelector({ driver }: { driver: Driver }): ReactElement {
       style={styles.button}
       onPress={selectDriver.run}
     >
-      <DriverAvatar driver={driver} size={32} />
+      <DriverAvatar driver={driver} size={AVATAR_SIZE.header} />
       <AppText
         variant="small"
         weight={600}
@@ -78,12 +80,20 @@ function DriverOptions({ activeDriver, onSelect }: DriverOptionsProps): ReactEle
           </PressableCard>
         );
       })}
-      <ActionButton
-        label="Add driver"
-        icon="plus"
-        variant="outlined"
-        onPress={() => onSelect("add")}
-      />
+      <Grid columnCount={2}>
+        <ActionButton
+          label="Add driver"
+          icon="plus"
+          variant="outlined"
+          onPress={() => onSelect("add")}
+        />
+        <ActionButton
+          label="Manage"
+          icon="account-multiple-outline"
+          variant="outlined"
+          onPress={() => onSelect("manage")}
+        />
+      </Grid>
     </>
   );
 }

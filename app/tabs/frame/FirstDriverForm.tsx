@@ -5,9 +5,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ActionButton } from "@/components/ActionButton";
 import { GoalFields, NameField } from "@/components/DriverForm/DriverFields";
+import { PhotoField } from "@/components/DriverForm/PhotoField";
 import { useDriverForm } from "@/components/DriverForm/useDriverForm";
 import { EmptyState } from "@/components/EmptyState";
 import { RoadIllustration } from "@/components/RoadIllustration";
+import { Row } from "@/components/Row";
 import { FormBody } from "@/components/Screen/ScrollBody";
 import { SIZE, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
@@ -15,7 +17,8 @@ import { useTheme } from "@/context/ThemeContext";
 export function FirstDriverForm(): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const { form, save } = useDriverForm(undefined);
+  const driverForm = useDriverForm(undefined);
+  const { form, save } = driverForm;
 
   return (
     <View style={[styles.fill, { paddingTop: insets.top }]}>
@@ -29,7 +32,12 @@ export function FirstDriverForm(): ReactElement {
             }
           />
         </View>
-        <NameField form={form} />
+        <Row style={styles.nameRow}>
+          <PhotoField driverForm={driverForm} isCompact />
+          <View style={styles.fill}>
+            <NameField form={form} />
+          </View>
+        </Row>
         <GoalFields form={form} />
       </FormBody>
       <KeyboardStickyView offset={{ opened: SIZE.tabBar + insets.bottom }}>
@@ -43,5 +51,6 @@ export function FirstDriverForm(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  nameRow: { alignItems: "flex-start" },
   footer: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });
