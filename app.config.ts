@@ -7,6 +7,9 @@ const APPLICATION_ID = "app.kilopost";
 const BRAND_COLOR = "#056F68";
 const DATABASE_SIZE_PROPERTY = "AsyncStorage_db_size_in_MB";
 
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
+
 /** Raises Android's AsyncStorage limit from 6 MB, beyond which every write rejects. */
 const withDatabaseSize: ConfigPlugin<number> = (config, sizeMb) =>
   withGradleProperties(config, (gradleConfig) => {
@@ -48,7 +51,11 @@ const config: ExpoConfig = {
     ],
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },
+  extra: {
+    hasMapsApiKey: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
+  },
   plugins: [
+    ["react-native-maps", { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
     [
       "expo-splash-screen",
       { image: "./assets/splash-icon.png", imageWidth: 200, backgroundColor: BRAND_COLOR },

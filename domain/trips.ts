@@ -1,5 +1,7 @@
+import { formatCount, formatKm } from "@/utils/formatNumber";
 import { truncateText } from "@/utils/truncateText";
 
+import { sumDistanceKm } from "./distance";
 import { MAX_PLACE_LENGTH, type Trip } from "./schemas";
 
 /** A trip before it is saved. Its id is fixed, so saving it twice yields one trip. */
@@ -26,6 +28,19 @@ export function createTripDraft(fields: RequiredDraftFields & Partial<TripDraft>
   };
 }
 
+/** Returns the manual trip that reverses `trip`. */
+export function createReturnTrip(trip: Trip, id: string, startAt: string): TripDraft {
+  const { driverId, vehicleId, distanceKm, durationMin, roads, tagIds } = trip;
+  const keptFields = { driverId, vehicleId, distanceKm, durationMin, roads, tagIds };
+  return createTripDraft({
+    ...keptFields,
+    id,
+    startAt,
+    fromLabel: trip.toLabel,
+    toLabel: trip.fromLabel,
+  });
+}
+
 export function filterTripsByDriver(trips: Trip[], driverId: string): Trip[] {
   return trips.filter((trip) => trip.driverId === driverId);
 }
@@ -43,6 +58,11 @@ export function describeRoute({ fromLabel, toLabel }: Pick<Trip, PlaceFieldName>
   if (fromLabel && toLabel) return `${fromLabel} → ${toLabel}`;
   if (fromLabel) return `From ${fromLabel}`;
   return toLabel ? `To ${toLabel}` : "";
+}
+
+/** Returns text such as "3 trips · 42.0 km". */
+export function describeTripTotals(trips: Trip[]): string {
+  return `${formatCount(trips.length, "trip")} · ${formatKm(sumDistanceKm(trips))}`;
 }
 
 /** Fits an `address` from the geocoder into a place field. */

@@ -3,6 +3,7 @@ import type { Geocoder } from "./geocoder";
 import type { ImageEditor } from "./imageEditor";
 import type { KeyValueStorage } from "./keyValueStorage";
 import type { LocationTracker } from "./locationTracker";
+import type { NetworkMonitor } from "./networkMonitor";
 import type { PhotoPicker } from "./photoPicker";
 import type { PhotoStorage } from "./photoStorage";
 import type { RandomGenerator } from "./randomGenerator";
@@ -15,6 +16,7 @@ export type Services = {
   imageEditor: ImageEditor;
   keyValueStorage: KeyValueStorage;
   locationTracker: LocationTracker;
+  networkMonitor: NetworkMonitor;
   photoPicker: PhotoPicker;
   photoStorage: PhotoStorage;
   randomGenerator: RandomGenerator;

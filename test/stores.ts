@@ -1,4 +1,4 @@
-import type { Settings } from "@/domain/schemas";
+import type { Settings, Trip } from "@/domain/schemas";
 import type { TrackPoint } from "@/domain/track/geometry";
 import { EMPTY_TRIP_LOG, normalizeTripLog, type TripLog } from "@/domain/tripLog";
 import type { Services } from "@/services";
@@ -10,8 +10,8 @@ import { writeTripLog } from "@/store/persistence/tripLog";
 import { startRecording } from "@/store/recorder/controls";
 import type { Stores } from "@/store/state";
 
-import { buildDriver, DRIVER_ID } from "./builders";
-import { type DriveOptions, simulateDrive } from "./drives";
+import { buildDriver, buildTrip, DRIVER_ID } from "./builders";
+import { buildTrack, type DriveOptions, simulateDrive } from "./drives";
 import { FakeServices } from "./fakes";
 
 export type SeedData = Partial<Omit<TripLog, "settings">> & {
@@ -21,6 +21,12 @@ export type SeedData = Partial<Omit<TripLog, "settings">> & {
 };
 
 type LaunchedDevice = { stores: Stores; services: FakeServices };
+
+/** Returns seed data with one GPS trip whose track has 41 points. */
+export function buildGpsTripSeed(fields: Partial<Trip> = {}): SeedData {
+  const trip = buildTrip({ source: "gps", distanceKm: 1, ...fields });
+  return { trips: [trip], tracks: [[trip.id, buildTrack(trip.startAt, { distanceKm: 1 })]] };
+}
 
 /** Stores `seedData` as an earlier launch would have. `drivers` defaults to one driver. */
 export async function seedStorage(services: Services, seedData: SeedData = {}): Promise<void> {

@@ -1,17 +1,28 @@
 import { AccessibilityInfo, Keyboard } from "react-native";
 import { Toast } from "toastify-react-native";
 
-const SUCCESS_DURATION_MS = 2500;
+const SUCCESS_DURATION_MS = 3000;
 const ERROR_DURATION_MS = 6000;
 
-export function showSuccessToast(message: string): void {
-  Toast.show({ type: "success", text1: message, visibilityTime: SUCCESS_DURATION_MS });
+function displayToast(
+  type: "success" | "error" | "info",
+  message: string,
+  durationMs: number,
+): void {
+  Toast.show({ type, text1: message, visibilityTime: durationMs });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showSuccessToast(message: string): void {
+  displayToast("success", message, SUCCESS_DURATION_MS);
 }
 
 export function showErrorToast(message: string): void {
   // An open keyboard would cover the toast.
   Keyboard.dismiss();
-  Toast.show({ type: "error", text1: message, visibilityTime: ERROR_DURATION_MS });
-  AccessibilityInfo.announceForAccessibility(message);
+  displayToast("error", message, ERROR_DURATION_MS);
+}
+
+export function showUndoToast(message: string, durationMs: number): void {
+  displayToast("info", message, durationMs);
 }

@@ -6,9 +6,11 @@ import { geocoder } from "./geocoder";
 import { imageEditor } from "./imageEditor";
 import { keyValueStorage } from "./keyValueStorage";
 import { locationTracker } from "./locationTracker";
+import { networkMonitor } from "./networkMonitor";
 import { photoPicker } from "./photoPicker";
 import { photoStorage } from "./photoStorage";
 import { randomGenerator } from "./randomGenerator";
+import { hasMapsApiKey, RouteMap } from "./RouteMap";
 import { systemSettings } from "./systemSettings";
 
 export const nativeServices: Services = {
@@ -17,10 +19,14 @@ export const nativeServices: Services = {
   imageEditor,
   keyValueStorage,
   locationTracker,
+  networkMonitor,
   photoPicker,
   photoStorage,
   randomGenerator,
   systemSettings,
 };
 
-export const nativeViews: PlatformViews = { DateTimePicker };
+export const nativeViews: PlatformViews = {
+  DateTimePicker,
+  RouteMap: hasMapsApiKey() ? RouteMap : null,
+};

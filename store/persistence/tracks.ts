@@ -1,6 +1,6 @@
 import { downsampleTrack, type TrackPoint } from "@/domain/track/geometry";
 
-import { type Generation, readValue, removeValues, writeValue } from "./generation";
+import { type Generation, readValue, writeValue } from "./generation";
 import { getTrackKey } from "./keys";
 import { decodeTrack, encodedTrackSchema, encodeTrack } from "./trackEncoding";
 
@@ -20,8 +20,4 @@ export function writeTrack(
 ): Promise<void> {
   const encoded = encodeTrack(downsampleTrack(points, MAX_TRACK_POINT_COUNT));
   return writeValue(generation, getTrackKey(tripId), encoded);
-}
-
-export function removeTracks(generation: Generation, tripIds: string[]): Promise<void> {
-  return removeValues(generation, tripIds.map(getTrackKey));
 }

@@ -5,6 +5,7 @@ import { FakeGeocoder } from "./geocoder";
 import { FakeImageEditor } from "./imageEditor";
 import { FakeKeyValueStorage } from "./keyValueStorage";
 import { FakeLocationTracker } from "./locationTracker";
+import { FakeNetworkMonitor } from "./networkMonitor";
 import { FakePhotoPicker } from "./photoPicker";
 import { FakePhotoStorage } from "./photoStorage";
 import { FakeRandomGenerator } from "./randomGenerator";
@@ -19,6 +20,7 @@ export class FakeServices implements Services {
   readonly photoPicker = new FakePhotoPicker();
   readonly photoStorage = new FakePhotoStorage();
   readonly imageEditor = new FakeImageEditor(this.photoStorage);
+  readonly networkMonitor = new FakeNetworkMonitor();
   readonly randomGenerator = new FakeRandomGenerator();
   readonly systemSettings = new FakeSystemSettings();
 }
