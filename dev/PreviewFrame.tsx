@@ -50,7 +50,14 @@ const styles: Record<string, CSSProperties> = {
     gap: 32,
     background: "#DFE5E6",
   },
-  phone: { display: "flex", flex: 1, minWidth: 0, maxWidth: 430, overflow: "clip" },
+  phone: {
+    display: "flex",
+    flex: 1,
+    minWidth: 0,
+    maxWidth: 430,
+    overflow: "clip",
+    userSelect: "none",
+  },
   links: { width: 320, padding: 16, overflow: "auto", font: "14px system-ui" },
   linkRow: { display: "flex", flexWrap: "wrap", gap: 8 },
 };

@@ -10,6 +10,7 @@ export const SCENARIO_SCHEMAS = {
   gps: z.enum(["fast", "none"]),
   camera: z.enum(["denied", "blocked", "none"]),
   network: z.enum(["offline"]),
+  map: z.enum(["noKey", "timeout"]),
   storage: z.enum(["full", "unreadable"]),
 };
 

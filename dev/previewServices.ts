@@ -12,12 +12,17 @@ import { options } from "./options";
 import { buildDataSet } from "./sampleData/dataSets";
 import { drawPortrait, PORTRAIT_PHOTO_URI } from "./sampleData/portrait";
 import { BrowserDateTimePicker } from "./standIns/BrowserDateTimePicker";
+import { browserNetworkMonitor } from "./standIns/browserNetworkMonitor";
 import { browserPhotoPicker } from "./standIns/browserPhotoPicker";
 import { createBrowserPhotoStorage } from "./standIns/browserPhotoStorage";
+import { PreviewRouteMap } from "./standIns/PreviewRouteMap";
 import { sampleGeocoder } from "./standIns/sampleGeocoder";
 import { SimulatedLocationTracker } from "./standIns/SimulatedLocationTracker";
 
-export const previewViews: PlatformViews = { DateTimePicker: BrowserDateTimePicker };
+export const previewViews: PlatformViews = {
+  DateTimePicker: BrowserDateTimePicker,
+  RouteMap: options.map === "noKey" ? null : PreviewRouteMap,
+};
 
 /** Sample data and storage faults use memory, so they never replace the data in localStorage. */
 export async function createPreviewServices(): Promise<Services> {
@@ -29,6 +34,7 @@ export async function createPreviewServices(): Promise<Services> {
     imageEditor,
     keyValueStorage: isInMemory ? memoryStorage : keyValueStorage,
     locationTracker: new SimulatedLocationTracker(),
+    networkMonitor: browserNetworkMonitor,
     photoPicker: browserPhotoPicker,
     photoStorage: await createBrowserPhotoStorage(!isInMemory),
     randomGenerator,

@@ -18,6 +18,14 @@ export function openTab(name: string) {
   return pressRole("tab", name);
 }
 
+/** Triggers the accessibility action that stands for a swipe on the row `name`. */
+export async function performRowAction(name: RegExp, actionName: string) {
+  fireEvent(screen.getByRole("button", { name }), "accessibilityAction", {
+    nativeEvent: { actionName },
+  });
+  await advanceTimers();
+}
+
 /** Replaces the text of the field that has `label`. */
 export async function fillField(label: string, text: string) {
   await user.paste(screen.getByLabelText(label), text);

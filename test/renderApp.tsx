@@ -14,9 +14,10 @@ export async function advanceTimers(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Mounts the UI on the device `services`, in a new process unless `stores` is given. */
-export async function mountApp(services = new FakeServices(), stores = createStores(services)) {
-  render(<App stores={stores} views={fakeViews} />);
+/** Mounts the UI on the device `services`, in a new process. */
+export async function mountApp(services = new FakeServices(), views = fakeViews) {
+  const stores = createStores(services);
+  render(<App stores={stores} views={views} />);
   // The first pass completes the load, and the second the effects of the screens that it mounts.
   await advanceTimers();
   await advanceTimers();
@@ -24,10 +25,10 @@ export async function mountApp(services = new FakeServices(), stores = createSto
 }
 
 /** Launches the app on a device that holds `seedData`. */
-export async function renderApp(seedData?: SeedData) {
+export async function renderApp(seedData?: SeedData, views = fakeViews) {
   const services = new FakeServices();
   await seedStorage(services, seedData);
-  return mountApp(services);
+  return mountApp(services, views);
 }
 
 /** Kills the app and launches it again on the same device. */

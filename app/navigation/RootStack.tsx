@@ -6,8 +6,12 @@ import { useTripLog } from "@/context/StoresContext";
 import { DriverFormScreen } from "../screens/DriverForm";
 import { DriversScreen } from "../screens/Drivers";
 import { LoadErrorScreen } from "../screens/LoadError";
+import { TagFormScreen } from "../screens/TagForm";
+import { TagsScreen } from "../screens/Tags";
 import { TripFormScreen } from "../screens/TripForm";
+import { TripMapScreen } from "../screens/TripMap";
 import { VehicleFormScreen } from "../screens/VehicleForm";
+import { VehiclesScreen } from "../screens/Vehicles";
 import type { StackParams } from "./routes";
 import { Tabs } from "./Tabs";
 
@@ -27,6 +31,10 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="DriverForm" component={DriverFormScreen} />
           <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
           <Stack.Screen name="Drivers" component={DriversScreen} />
+          <Stack.Screen name="TripMap" component={TripMapScreen} />
+          <Stack.Screen name="Vehicles" component={VehiclesScreen} />
+          <Stack.Screen name="Tags" component={TagsScreen} />
+          <Stack.Screen name="TagForm" component={TagFormScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 
-import { useTripLog } from "@/context/StoresContext";
+import { useRecorder, useTripLog } from "@/context/StoresContext";
 import { useInterruptedDriverForm } from "@/hooks/useInterruptedDriverForm";
 
 import { TabFrame } from "../tabs/frame/TabFrame";
@@ -15,13 +15,18 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs({ navigation }: ScreenProps<"Tabs">): ReactElement {
   const hasDrivers = useTripLog((log) => log.drivers.length > 0);
+  const hasRecording = useRecorder((state) => state.recording !== null);
   useInterruptedDriverForm(({ driverId }) => {
     // Without drivers, every tab already shows the form.
     if (hasDrivers) navigation.navigate("DriverForm", { driverId });
   });
 
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      initialRouteName={hasRecording ? "Record" : "Trips"}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Trips">{() => <TabFrame Content={TripsTab} />}</Tab.Screen>
       <Tab.Screen name="Record">{() => <TabFrame Content={RecordTab} />}</Tab.Screen>
       <Tab.Screen name="Stats">{() => <TabFrame Content={() => null} />}</Tab.Screen>

@@ -4,6 +4,8 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 
+import type { TripDraft } from "@/domain/trips";
+
 export type TabParams = {
   Trips: undefined;
   Record: undefined;
@@ -12,7 +14,7 @@ export type TabParams = {
 };
 
 export type TripFormParams =
-  { mode: "create" } | { mode: "recorded" } | { mode: "edit"; tripId: string };
+  { mode: "create" } | { mode: "recorded" } | { mode: "edit" | "return"; tripId: string };
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
@@ -23,6 +25,10 @@ export type StackParams = {
   /** If no vehicle has `vehicleId`, the form adds one with that id. */
   VehicleForm: { vehicleId: string };
   Drivers: undefined;
+  TripMap: { trip: TripDraft };
+  Vehicles: undefined;
+  Tags: undefined;
+  TagForm: { tagId?: string };
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

@@ -20,8 +20,10 @@ export function AppShell(): ReactElement | null {
   const isLoading = useTripLog((log) => log.loadStatus === "loading");
   const theme = useTripLog((log) => THEMES[log.settings.themeId]);
   const navigationRef = useNavigationContainerRef<StackParams>();
-  const [routeName, setRouteName] = useState<string | undefined>("Trips");
+  const [routeName, setRouteName] = useState<string>();
   if (isLoading || !areFontsReady) return null;
+
+  const updateRouteName = (): void => setRouteName(navigationRef.getCurrentRoute()?.name);
 
   return (
     <ThemeContext value={theme}>
@@ -30,8 +32,11 @@ export function AppShell(): ReactElement | null {
         ref={navigationRef}
         theme={buildNavigationTheme(theme)}
         documentTitle={{ enabled: false }}
-        onReady={hideSplashScreen}
-        onStateChange={() => setRouteName(navigationRef.getCurrentRoute()?.name)}
+        onReady={() => {
+          hideSplashScreen();
+          updateRouteName();
+        }}
+        onStateChange={updateRouteName}
       >
         <OverlayProvider>
           <RootStack />

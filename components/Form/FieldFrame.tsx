@@ -11,6 +11,8 @@ import { useTheme } from "@/context/ThemeContext";
 type FieldFrameProps = {
   label: string;
   icon?: IconName;
+  /** A picture to show in place of an icon. */
+  leading?: ReactNode;
   trailing?: ReactNode;
   isFocused?: boolean;
   isInvalid?: boolean;
@@ -19,13 +21,13 @@ type FieldFrameProps = {
 
 /** The bordered box of a form field, with its label inside. */
 export function FieldFrame(props: FieldFrameProps): ReactElement {
-  const { label, icon, trailing, isFocused, isInvalid, children } = props;
+  const { label, icon, leading, trailing, isFocused, isInvalid, children } = props;
   const theme = useTheme();
   const validBorderColor = isFocused ? theme.primary : theme.border;
   const borderColor = isInvalid ? theme.danger : validBorderColor;
   return (
     <Row style={[styles.frame, { backgroundColor: theme.surface, borderColor }]}>
-      {icon && <Icon name={icon} color="primary" />}
+      {icon ? <Icon name={icon} color="primary" /> : leading}
       <View style={styles.content}>
         <AppText aria-hidden variant="caption" color={isInvalid ? "danger" : "textMuted"}>
           {label}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
@@ -11,6 +11,7 @@ type SelectFieldProps = {
   label: string;
   value: string;
   icon?: IconName;
+  leading?: ReactNode;
   trailingIcon?: IconName;
   isInvalid?: boolean;
   onPress(): void;
@@ -18,12 +19,13 @@ type SelectFieldProps = {
 
 /** A field that opens a sheet or a picker. */
 export function SelectField(props: SelectFieldProps): ReactElement {
-  const { label, value, icon, trailingIcon = "chevron-down", isInvalid, onPress } = props;
+  const { label, value, icon, leading, trailingIcon = "chevron-down", isInvalid, onPress } = props;
   return (
     <PressableOpacity aria-label={`${label}: ${value}`} onPress={onPress}>
       <FieldFrame
         label={label}
         icon={icon}
+        leading={leading}
         isInvalid={isInvalid}
         trailing={<Icon name={trailingIcon} color="textMuted" size={20} />}
       >

@@ -1,40 +1,35 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 
-import { NoticeCard } from "@/components/NoticeCard";
-import { RouteSketch } from "@/components/RouteSketch";
-import { SkeletonBlock } from "@/components/SkeletonBlock";
-import { RADIUS } from "@/constants/layout";
-import { useTheme } from "@/context/ThemeContext";
-import { useTrack } from "@/hooks/useTrack";
+import { CircleButton } from "@/components/CircleButton";
+import { RouteView } from "@/components/RouteView";
+import { useMapState } from "@/components/RouteView/useMapState";
+import { TrackLoader } from "@/components/TrackLoader";
+import { SPACING } from "@/constants/layout";
 
-type RoutePreviewProps = {
-  /** The id of a GPS trip or of the recording. */
-  tripId: string;
-};
+type RoutePreviewProps = { tripId: string; onOpenMap?(): void };
 
 const PREVIEW_HEIGHT = 150;
 
-export function RoutePreview({ tripId }: RoutePreviewProps): ReactElement {
-  const theme = useTheme();
-  const track = useTrack(tripId);
-  if (track.status === "loading") return <SkeletonBlock height={PREVIEW_HEIGHT} />;
-  if (track.status !== "ready") {
-    return (
-      <NoticeCard
-        icon="map-marker-off-outline"
-        title={track.status === "empty" ? "No route was recorded" : "The route could not be read"}
-        message="The trip and its distance still count."
-      />
-    );
-  }
+export function RoutePreview({ tripId, onOpenMap }: RoutePreviewProps): ReactElement {
+  const mapState = useMapState();
   return (
-    <View style={[styles.preview, { backgroundColor: theme.primarySoft }]}>
-      <RouteSketch points={track.points} />
-    </View>
+    <TrackLoader tripId={tripId} skeletonHeight={PREVIEW_HEIGHT}>
+      {(points) => (
+        <Pressable accessible={false} tabIndex={-1} onPress={onOpenMap}>
+          <RouteView points={points} mapState={mapState} isPreview style={styles.route} />
+          {onOpenMap && (
+            <View style={styles.button}>
+              <CircleButton icon="arrow-expand" label="Open map" isOutlined onPress={onOpenMap} />
+            </View>
+          )}
+        </Pressable>
+      )}
+    </TrackLoader>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { height: PREVIEW_HEIGHT, borderRadius: RADIUS.card, overflow: "hidden" },
+  route: { height: PREVIEW_HEIGHT },
+  button: { position: "absolute", right: SPACING.sm, bottom: SPACING.sm },
 });

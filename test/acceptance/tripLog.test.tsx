@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildDriver, buildVehicle } from "../builders";
+import { buildDriver, buildTag, buildTrip, buildVehicle } from "../builders";
 import { simulateDrive } from "../drives";
 import {
   addManualTrip,
@@ -11,6 +11,7 @@ import {
   stopDrive,
 } from "../interactions";
 import { mountApp, renderApp } from "../renderApp";
+import { buildGpsTripSeed } from "../stores";
 
 test.each(["Trips", "Record", "Stats", "More"])(
   "check 1: a fresh install shows the add-driver prompt and no data on %s",
@@ -50,7 +51,7 @@ test("check 4: a new trip is preset to the vehicle of the last saved trip", asyn
 
 test("check 6: a drive recorded offline with no UI mounted has a distance and coordinate labels", async () => {
   const { services } = await renderApp();
-  services.geocoder.isFailing = true;
+  services.networkMonitor.changeState({ isOnline: false });
   await openTab("Record");
   await pressButton("Start");
 
@@ -63,4 +64,31 @@ test("check 6: a drive recorded offline with no UI mounted has a distance and co
   expect(screen.getByLabelText("Distance")).toHaveDisplayValue("2");
   expect(screen.getByLabelText("From")).toHaveDisplayValue("45.75000, 4.85000");
   expect(screen.getByLabelText("To")).toHaveDisplayValue("45.76799, 4.85000");
+});
+
+test("check 7: searching for ecole with the school filter lists only the trip that has both", async () => {
+  await renderApp({
+    tags: [buildTag({ id: "school", name: "school" })],
+    trips: [
+      buildTrip({ fromLabel: "Home", toLabel: "École", tagIds: ["school"] }),
+      buildTrip({ fromLabel: "Home", toLabel: "Piscine", tagIds: ["school"] }),
+      buildTrip({ fromLabel: "Market", toLabel: "École" }),
+    ],
+  });
+
+  await fillField("Search trips", "ecole");
+  await pressRole("checkbox", "school");
+
+  expect(screen.getByText(/→/)).toHaveTextContent("Home → École");
+});
+
+test("check 8: the trip map says that it needs a connection while offline", async () => {
+  const { services } = await renderApp(buildGpsTripSeed());
+  services.networkMonitor.changeState({ isOnline: false });
+
+  await pressButton(/Home → Market/);
+  await pressButton("Open map");
+
+  expect(screen.getByText("Map needs a connection")).toBeVisible();
+  expect(screen.getByText("41 points recorded")).toBeVisible();
 });

@@ -31,6 +31,10 @@ export function getField(page: Page, name: string) {
   return page.getByRole("textbox", { name, exact: true });
 }
 
+export function getTripRows(page: Page) {
+  return getButton(page, /→/);
+}
+
 export function openTab(page: Page, name: string) {
   return page.getByRole("tab", { name }).click();
 }

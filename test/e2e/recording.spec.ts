@@ -35,3 +35,12 @@ test("a tap on the slide control asks before it stops", async ({ page }) => {
   await expect(page.getByRole("dialog")).toBeHidden();
   await expect(getButton(page, "Pause")).toBeVisible();
 });
+
+test("a reload in mid-recording offers to finish the drive", async ({ page }) => {
+  await recordShortDrive(page);
+
+  await page.reload();
+  await getButton(page, "Finish").click();
+
+  await expect(getField(page, "Distance")).toHaveValue(/^0\.[2-9]$/);
+});

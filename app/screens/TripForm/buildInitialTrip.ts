@@ -1,7 +1,7 @@
 import type { TripFormParams } from "@/app/navigation/routes";
 import { findById } from "@/domain/collections";
 import { buildRecordedTrip } from "@/domain/recordedTrip";
-import { createTripDraft, type TripDraft } from "@/domain/trips";
+import { createReturnTrip, createTripDraft, type TripDraft } from "@/domain/trips";
 import { listRecordedPoints } from "@/store/recorder/recordingState";
 import { getCurrentDate, type Stores } from "@/store/state";
 
@@ -25,5 +25,5 @@ export function buildInitialTrip(stores: Stores, params: TripFormParams): Initia
   }
   const trip = findById(trips, params.tripId);
   if (!trip) throw new Error(`Unknown trip: tripId=${params.tripId}`);
-  return { draft: trip };
+  return { draft: params.mode === "return" ? createReturnTrip(trip, id, startAt) : trip };
 }

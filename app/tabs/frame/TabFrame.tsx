@@ -7,6 +7,7 @@ import { useActiveDriver } from "@/hooks/useActiveDriver";
 
 import { DriverSelector } from "./DriverSelector";
 import { FirstDriverForm } from "./FirstDriverForm";
+import { RecordingBanner } from "./RecordingBanner";
 
 export type TabContentProps = { driver: Driver };
 
@@ -21,6 +22,7 @@ export function TabFrame({ Content }: TabFrameProps): ReactElement {
   return (
     <>
       <TitleBar title={route.name} leading={<DriverSelector driver={driver} />} />
+      {route.name !== "Record" && <RecordingBanner />}
       <Content key={driver.id} driver={driver} />
     </>
   );

@@ -11,6 +11,8 @@ import { MenuCard } from "./MenuCard";
 export function MoreTab(): ReactElement {
   const { navigate } = useAppNavigation();
   const driverCount = useTripLog((log) => log.drivers.length);
+  const vehicleCount = useTripLog((log) => log.vehicles.length);
+  const tagCount = useTripLog((log) => log.tags.length);
 
   return (
     <ScrollBody>
@@ -20,6 +22,18 @@ export function MoreTab(): ReactElement {
           icon="account-multiple-outline"
           caption={formatCount(driverCount, "driver")}
           onPress={() => navigate("Drivers")}
+        />
+        <MenuCard
+          title="Vehicles"
+          icon="car-outline"
+          caption={formatCount(vehicleCount, "vehicle")}
+          onPress={() => navigate("Vehicles")}
+        />
+        <MenuCard
+          title="Tags"
+          icon="tag-outline"
+          caption={formatCount(tagCount, "tag")}
+          onPress={() => navigate("Tags")}
         />
       </Grid>
     </ScrollBody>

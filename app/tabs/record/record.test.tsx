@@ -1,11 +1,13 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { buildDriver } from "@/test/builders";
 import { simulateDrive } from "@/test/drives";
 import {
   advanceClock,
   fillField,
   openTab,
   pressButton,
+  pressRole,
   returnToForeground,
   startDrive,
   stopDrive,
@@ -137,4 +139,25 @@ test("reports a failed write and keeps counting", async () => {
 
   expect(screen.getByText("This drive is not being saved")).toBeVisible();
   expect(screen.getByText("2.0")).toBeVisible();
+});
+
+test("keeps the drive with the driver who started it", async () => {
+  const { services } = await renderApp({
+    drivers: [buildDriver(), buildDriver({ id: "tom", name: "Tom" })],
+  });
+  await startDrive(services, 1);
+
+  await pressButton("Switch driver: Léa Martin");
+  await pressRole("radio", "Tom");
+  await stopDrive();
+
+  expect(screen.getByRole("button", { name: "Driver: Léa Martin" })).toBeVisible();
+});
+
+test("shows a running recording on the other tabs", async () => {
+  await renderDrive(1);
+
+  await openTab("More");
+
+  expect(screen.getByText("Recording · 1.0 km · Léa")).toBeVisible();
 });

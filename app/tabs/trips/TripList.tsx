@@ -1,9 +1,12 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useMemo, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
+import { ActionButton } from "@/components/ActionButton";
 import { AppText } from "@/components/AppText";
+import { EmptyState } from "@/components/EmptyState";
+import { IconIllustration } from "@/components/IconIllustration";
 import { Row } from "@/components/Row";
 import { SIZE, SPACING } from "@/constants/layout";
 import { sumDistanceKm } from "@/domain/distance";
@@ -14,7 +17,9 @@ import { formatMonth } from "@/utils/formatDate";
 import { formatKm } from "@/utils/formatNumber";
 
 import { GoalCard } from "./GoalCard";
+import { SearchControls } from "./SearchControls";
 import { TripRow } from "./TripRow";
+import { useTripSearch } from "./useTripSearch";
 
 type TripListProps = { driver: Driver; trips: Trip[] };
 type TripListItem = MonthGroup | Trip;
@@ -23,9 +28,11 @@ export function TripList({ driver, trips }: TripListProps): ReactElement {
   const nowMs = useCurrentTimeMs();
   const listRef = useRef<FlashListRef<TripListItem>>(null);
   useScrollToTop(listRef);
+  const search = useTripSearch(trips);
   const items = useMemo(
-    () => groupTripsByMonth(trips).flatMap((group): TripListItem[] => [group, ...group.trips]),
-    [trips],
+    () =>
+      groupTripsByMonth(search.matches).flatMap((group): TripListItem[] => [group, ...group.trips]),
+    [search.matches],
   );
 
   return (
@@ -38,14 +45,34 @@ export function TripList({ driver, trips }: TripListProps): ReactElement {
         "month" in item ? <MonthHeading group={item} /> : <TripRow trip={item} nowMs={nowMs} />
       }
       ListHeaderComponent={
-        <View style={styles.header}>
-          <GoalCard driver={driver} />
-        </View>
+        <>
+          <View style={styles.header}>
+            <GoalCard driver={driver} />
+          </View>
+          <SearchControls search={search} />
+        </>
       }
+      ListEmptyComponent={<NoResults onClear={search.clearFilter} />}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       // Anchoring to a visible row would scroll a newly saved trip out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
+  );
+}
+
+function NoResults({ onClear }: { onClear(): void }): ReactElement {
+  return (
+    <View style={styles.header}>
+      <EmptyState
+        illustration={<IconIllustration icon="map-search-outline" />}
+        title="No matching trips"
+        message="Try fewer words or tags."
+      >
+        <ActionButton label="Clear" variant="outlined" onPress={onClear} />
+      </EmptyState>
+    </View>
   );
 }
 
@@ -64,7 +91,7 @@ function MonthHeading({ group }: { group: MonthGroup }): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SIZE.floatingButton + SPACING.xl },
-  header: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.md },
+  header: { padding: SPACING.lg, paddingBottom: SPACING.md },
   month: {
     justifyContent: "space-between",
     paddingHorizontal: SPACING.lg,

@@ -1,24 +1,25 @@
 import { memo, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
 import { useAppNavigation } from "@/app/navigation/routes";
-import { PressableCard } from "@/components/Card";
-import { SPACING } from "@/constants/layout";
+import { useDeleteTrip } from "@/components/Sheet/useDeleteTrip";
+import { SwipeRow } from "@/components/SwipeRow";
 
 import { TripSummary, type TripSummaryProps } from "./TripSummary";
 
 export const TripRow = memo(function TripRow({ trip, nowMs }: TripSummaryProps): ReactElement {
   const navigation = useAppNavigation();
+  const confirmAndDelete = useDeleteTrip();
+  const openForm = (mode: "edit" | "return"): void =>
+    navigation.navigate("TripForm", { mode, tripId: trip.id });
+
   return (
-    <PressableCard
-      style={styles.card}
-      onPress={() => navigation.navigate("TripForm", { mode: "edit", tripId: trip.id })}
+    <SwipeRow
+      itemId={trip.id}
+      onEdit={() => openForm("edit")}
+      onDuplicate={() => openForm("return")}
+      onDelete={() => confirmAndDelete(trip)}
     >
       <TripSummary trip={trip} nowMs={nowMs} />
-    </PressableCard>
+    </SwipeRow>
   );
-});
-
-const styles = StyleSheet.create({
-  card: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
 });
