@@ -7,6 +7,7 @@ const UNCOMPILED_PACKAGES = [
   "@?react-native",
   "@react-navigation",
   "@shopify/flash-list",
+  "gifted-charts-core",
   "p-timeout",
   "rn-swipe-button",
   "standard-navigation",

@@ -31,6 +31,16 @@ export const MANOEUVRE_LABELS: Record<ManoeuvreType, string> = {
   uTurn: "U-turn",
 };
 
+export const WEEKDAY_LABELS = [
+  "Monday",
+  "Tuesday",
+  "Wednesday",
+  "Thursday",
+  "Friday",
+  "Saturday",
+  "Sunday",
+];
+
 export const NO_VEHICLE_LABEL = "No vehicle";
 
 /** The second sentence of every message about a failed write. */

@@ -3,6 +3,8 @@
 export const BACKDROP_COLOR = "#000000";
 export const RECORDING_DOT_COLOR = "#FF7A70";
 export const SUN_COLOR = "#FFC65C";
+export const DAY_COLOR = "#C77700";
+export const NIGHT_COLOR = "#5572E8";
 export const MARKER_STONE_COLOR = "#FFFFFF";
 export const MARKER_TEXT_COLOR = "#0F1D1C";
 export const FLOATING_SHADOW = "0 6px 16px rgba(0, 0, 0, 0.22)";

@@ -9,6 +9,27 @@ export function listMilestonesKm(goalKm: number): number[] {
   return [...new Set([...FIXED_MILESTONES_KM, goalKm])].sort((left, right) => left - right);
 }
 
+export type Milestone = {
+  milestoneKm: number;
+  isGoal: boolean;
+  /** Undefined while the badge is locked. */
+  earnedAt: string | undefined;
+  remainingKm: number;
+};
+
+function findBadge(badges: Badge[], driverId: string, milestoneKm: number): Badge | undefined {
+  return badges.find((badge) => badge.driverId === driverId && badge.milestoneKm === milestoneKm);
+}
+
+export function listMilestones(driver: Driver, totalKm: number, badges: Badge[]): Milestone[] {
+  return listMilestonesKm(driver.goalKm).map((milestoneKm) => ({
+    milestoneKm,
+    isGoal: milestoneKm === driver.goalKm,
+    earnedAt: findBadge(badges, driver.id, milestoneKm)?.earnedAt,
+    remainingKm: computeRemainingKm(totalKm, milestoneKm),
+  }));
+}
+
 type NextMilestone = {
   milestoneKm: number;
   /** The last milestone reached, or 0. */
@@ -33,11 +54,10 @@ export function evaluateBadges(
   now: Date,
 ): Badge[] {
   const totalKm = sumDistanceKm(filterTripsByDriver(trips, driver.id));
-  const driverBadges = knownBadges.filter((badge) => badge.driverId === driver.id);
   return listMilestonesKm(driver.goalKm)
     .filter((milestoneKm) => milestoneKm <= totalKm)
     .map((milestoneKm) => {
-      const knownBadge = driverBadges.find((badge) => badge.milestoneKm === milestoneKm);
+      const knownBadge = findBadge(knownBadges, driver.id, milestoneKm);
       return knownBadge ?? { driverId: driver.id, milestoneKm, earnedAt: now.toISOString() };
     });
 }

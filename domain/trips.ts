@@ -2,7 +2,7 @@ import { formatCount, formatKm } from "@/utils/formatNumber";
 import { truncateText } from "@/utils/truncateText";
 
 import { sumDistanceKm } from "./distance";
-import { MAX_PLACE_LENGTH, type Trip } from "./schemas";
+import { type ManoeuvreType, MAX_PLACE_LENGTH, type Trip } from "./schemas";
 
 /** A trip before it is saved. Its id is fixed, so saving it twice yields one trip. */
 export type TripDraft = Omit<Trip, "updatedAt">;
@@ -43,6 +43,14 @@ export function createReturnTrip(trip: Trip, id: string, startAt: string): TripD
 
 export function filterTripsByDriver(trips: Trip[], driverId: string): Trip[] {
   return trips.filter((trip) => trip.driverId === driverId);
+}
+
+export function sumDurationMin(trips: Trip[]): number {
+  return trips.reduce((totalMin, trip) => totalMin + trip.durationMin, 0);
+}
+
+export function sumManoeuvres(trips: Trip[], type: ManoeuvreType): number {
+  return trips.reduce((count, trip) => count + trip.manoeuvres[type], 0);
 }
 
 /** The id breaks ties, so the order does not depend on the order of `trips`. */

@@ -3,11 +3,13 @@ import type { ReactElement } from "react";
 
 import { useTripLog } from "@/context/StoresContext";
 
+import { BadgesScreen } from "../screens/Badges";
 import { DriverFormScreen } from "../screens/DriverForm";
 import { DriversScreen } from "../screens/Drivers";
 import { LoadErrorScreen } from "../screens/LoadError";
 import { TagFormScreen } from "../screens/TagForm";
 import { TagsScreen } from "../screens/Tags";
+import { ThemePickerScreen } from "../screens/ThemePicker";
 import { TripFormScreen } from "../screens/TripForm";
 import { TripMapScreen } from "../screens/TripMap";
 import { VehicleFormScreen } from "../screens/VehicleForm";
@@ -35,6 +37,8 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Vehicles" component={VehiclesScreen} />
           <Stack.Screen name="Tags" component={TagsScreen} />
           <Stack.Screen name="TagForm" component={TagFormScreen} />
+          <Stack.Screen name="Badges" component={BadgesScreen} />
+          <Stack.Screen name="ThemePicker" component={ThemePickerScreen} />
         </>
       )}
     </Stack.Navigator>

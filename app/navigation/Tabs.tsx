@@ -7,6 +7,7 @@ import { useInterruptedDriverForm } from "@/hooks/useInterruptedDriverForm";
 import { TabFrame } from "../tabs/frame/TabFrame";
 import { MoreTab } from "../tabs/more";
 import { RecordTab } from "../tabs/record";
+import { StatsTab } from "../tabs/stats";
 import { TripsTab } from "../tabs/trips";
 import type { ScreenProps, TabParams } from "./routes";
 import { TabBar } from "./TabBar";
@@ -29,7 +30,7 @@ export function Tabs({ navigation }: ScreenProps<"Tabs">): ReactElement {
     >
       <Tab.Screen name="Trips">{() => <TabFrame Content={TripsTab} />}</Tab.Screen>
       <Tab.Screen name="Record">{() => <TabFrame Content={RecordTab} />}</Tab.Screen>
-      <Tab.Screen name="Stats">{() => <TabFrame Content={() => null} />}</Tab.Screen>
+      <Tab.Screen name="Stats">{() => <TabFrame Content={StatsTab} />}</Tab.Screen>
       <Tab.Screen name="More">{() => <TabFrame Content={MoreTab} />}</Tab.Screen>
     </Tab.Navigator>
   );

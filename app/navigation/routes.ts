@@ -29,6 +29,8 @@ export type StackParams = {
   Vehicles: undefined;
   Tags: undefined;
   TagForm: { tagId?: string };
+  Badges: undefined;
+  ThemePicker: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

@@ -9,6 +9,7 @@ import { ThemeContext } from "@/context/ThemeContext";
 import { buildNavigationTheme } from "../navigation/navigationTheme";
 import { RootStack } from "../navigation/RootStack";
 import type { StackParams } from "../navigation/routes";
+import { BadgeCelebration } from "./BadgeCelebration";
 import { OverlayProvider } from "./OverlayProvider";
 import { SystemAppearance } from "./SystemAppearance";
 import { Toaster } from "./Toaster";
@@ -40,6 +41,7 @@ export function AppShell(): ReactElement | null {
       >
         <OverlayProvider>
           <RootStack />
+          <BadgeCelebration />
           <Toaster hasFloatingButton={routeName === "Trips"} />
         </OverlayProvider>
       </NavigationContainer>

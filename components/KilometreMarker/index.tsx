@@ -4,6 +4,7 @@ import Svg, { Path, Rect, Text } from "react-native-svg";
 
 import { MARKER_STONE_COLOR, MARKER_TEXT_COLOR } from "@/constants/palette";
 import { FONT_FAMILIES } from "@/constants/textStyles";
+import type { Theme } from "@/constants/themes";
 import { useTheme } from "@/context/ThemeContext";
 
 type KilometreMarkerProps = {
@@ -11,22 +12,18 @@ type KilometreMarkerProps = {
   text: string;
   width: number;
   isLocked?: boolean;
+  isOnHero?: boolean;
 };
+
+type MarkerColors = Record<"cap" | "unit" | "stone" | "text", string>;
 
 const VIEW_BOX_WIDTH = 64;
 const VIEW_BOX_HEIGHT = 78;
 
 /** The roadside marker that is the app's logo and its badge. It is decorative. */
-export function KilometreMarker({ text, width, isLocked }: KilometreMarkerProps): ReactElement {
-  const theme = useTheme();
-  const colors = isLocked
-    ? { cap: theme.border, unit: theme.textMuted, stone: theme.surfaceMuted, text: theme.textMuted }
-    : {
-        cap: theme.primary,
-        unit: theme.onPrimary,
-        stone: MARKER_STONE_COLOR,
-        text: MARKER_TEXT_COLOR,
-      };
+export function KilometreMarker(props: KilometreMarkerProps): ReactElement {
+  const { text, width } = props;
+  const colors = getMarkerColors(useTheme(), props);
   const fontSize = Math.min(19, VIEW_BOX_WIDTH / text.length);
   const textProps = { x: 32, textAnchor: "middle", fontFamily: FONT_FAMILIES[800] } as const;
 
@@ -49,4 +46,18 @@ export function KilometreMarker({ text, width, isLocked }: KilometreMarkerProps)
       </Svg>
     </View>
   );
+}
+
+function getMarkerColors(theme: Theme, { isLocked, isOnHero }: KilometreMarkerProps): MarkerColors {
+  if (isLocked) {
+    return {
+      cap: theme.border,
+      unit: theme.textMuted,
+      stone: theme.surfaceMuted,
+      text: theme.textMuted,
+    };
+  }
+  const stoneColors = { stone: MARKER_STONE_COLOR, text: MARKER_TEXT_COLOR };
+  if (isOnHero) return { ...stoneColors, cap: theme.heroAccent, unit: MARKER_TEXT_COLOR };
+  return { ...stoneColors, cap: theme.primary, unit: theme.onPrimary };
 }

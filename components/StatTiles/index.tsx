@@ -25,5 +25,5 @@ export function StatTiles({ stats }: StatTilesProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  tile: { flexGrow: 1, minWidth: 76, gap: 2, paddingRight: SPACING.xs },
+  tile: { flexGrow: 1, minWidth: "28%", gap: 2, paddingLeft: 10, paddingRight: SPACING.xs },
 });

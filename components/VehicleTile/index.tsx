@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { ColorDot } from "@/components/ColorDot";
 import { IconTile } from "@/components/IconTile";
-import { VehicleDot } from "@/components/VehicleDot";
 
 type VehicleTileProps = { colour: string; size?: number };
 
@@ -11,7 +11,7 @@ export function VehicleTile({ colour, size = 44 }: VehicleTileProps): ReactEleme
     <View>
       <IconTile icon="car-hatchback" color="text" size={size} />
       <View style={styles.dot}>
-        <VehicleDot colour={colour} size={size * 0.4} />
+        <ColorDot color={colour} size={size * 0.4} />
       </View>
     </View>
   );

@@ -11,7 +11,7 @@ const LONG_PLACE =
   "Établissement régional d’enseignement adapté Saint-Exupéry, 128 boulevard du Maréchal-de-Lattre-de-Tassigny, Châteauneuf";
 
 export function buildDataSet(name: DataSetName, nowMs: number): SeedData {
-  const defaults = { nowMs, tripCount: 64, dayCount: 150, gpsShare: 0.7, pointsPerTrack: 400 };
+  const defaults = { nowMs, tripCount: 64, dayCount: 158, gpsShare: 0.7, pointsPerTrack: 400 };
   switch (name) {
     case "sample":
       return addSecondDriver(generateLog(defaults));

@@ -3,9 +3,9 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { PressableCard } from "@/components/Card";
+import { ColorDot } from "@/components/ColorDot";
 import { Grid } from "@/components/Grid";
 import { Section } from "@/components/Section";
-import { VehicleDot } from "@/components/VehicleDot";
 import { VEHICLE_SWATCHES } from "@/constants/palette";
 import { COMPACT_MAX_FONT_SCALE } from "@/constants/textStyles";
 import { useTheme } from "@/context/ThemeContext";
@@ -32,7 +32,7 @@ export function ColourSwatches({ value, onChange }: ColourSwatchesProps): ReactE
               style={[styles.swatch, isSelected && { backgroundColor: theme.primarySoft }]}
               onPress={() => onChange(swatch.value)}
             >
-              <VehicleDot colour={swatch.value} size={32} />
+              <ColorDot color={swatch.value} size={32} />
               <AppText
                 variant="caption"
                 weight={isSelected ? 700 : 500}

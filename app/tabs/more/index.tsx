@@ -4,12 +4,14 @@ import { useAppNavigation } from "@/app/navigation/routes";
 import { Grid } from "@/components/Grid";
 import { ScrollBody } from "@/components/Screen/ScrollBody";
 import { useTripLog } from "@/context/StoresContext";
+import { useTheme } from "@/context/ThemeContext";
 import { formatCount } from "@/utils/formatNumber";
 
 import { MenuCard } from "./MenuCard";
 
 export function MoreTab(): ReactElement {
   const { navigate } = useAppNavigation();
+  const theme = useTheme();
   const driverCount = useTripLog((log) => log.drivers.length);
   const vehicleCount = useTripLog((log) => log.vehicles.length);
   const tagCount = useTripLog((log) => log.tags.length);
@@ -34,6 +36,12 @@ export function MoreTab(): ReactElement {
           icon="tag-outline"
           caption={formatCount(tagCount, "tag")}
           onPress={() => navigate("Tags")}
+        />
+        <MenuCard
+          title="Theme"
+          icon="palette-outline"
+          caption={theme.name}
+          onPress={() => navigate("ThemePicker")}
         />
       </Grid>
     </ScrollBody>

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { ColorDot } from "@/components/ColorDot";
 import { Row } from "@/components/Row";
-import { VehicleDot } from "@/components/VehicleDot";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { useTripLog } from "@/context/StoresContext";
 import { useTheme } from "@/context/ThemeContext";
@@ -55,7 +55,7 @@ function TripLabels({ trip }: { trip: Trip }): ReactElement | null {
     <Row gap="xs" style={styles.labels}>
       {vehicle && (
         <Row style={styles.vehicle}>
-          <VehicleDot colour={vehicle.colour} size={9} />
+          <ColorDot color={vehicle.colour} size={9} />
           <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.vehicleName}>
             {vehicle.name}
           </AppText>

@@ -6,18 +6,18 @@ import type { Theme } from "@/constants/themes";
 import { useTheme } from "@/context/ThemeContext";
 import { applyOpacity } from "@/utils/color";
 
-type VehicleDotProps = { colour: string; size: number };
+type ColorDotProps = { color: string; size: number };
 
-/** A restored `colour` can be any text. Text that is not a colour is drawn in grey. */
-export function resolveVehicleColor(colour: string, theme: Theme): string {
-  const color = colour.trim().toLowerCase();
+/** The colour of a restored vehicle can be any text. Text that is not a colour becomes grey. */
+export function resolveColor(text: string, theme: Theme): string {
+  const color = text.trim().toLowerCase();
   return processColor(color) ? color : theme.borderStrong;
 }
 
-/** Its outline keeps a white or black vehicle visible in every theme. */
-export function VehicleDot({ colour, size }: VehicleDotProps): ReactElement {
+/** Its outline keeps white and black visible in every theme. */
+export function ColorDot({ color, size }: ColorDotProps): ReactElement {
   const theme = useTheme();
-  const backgroundColor = resolveVehicleColor(colour, theme);
+  const backgroundColor = resolveColor(color, theme);
   const borderColor = applyOpacity(theme.text, 0.35);
   return <View style={[styles.dot, { width: size, height: size, backgroundColor, borderColor }]} />;
 }
