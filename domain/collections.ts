@@ -18,7 +18,8 @@ export function collectIds(items: Identified[]): Set<string> {
   return new Set(items.map((item) => item.id));
 }
 
-export function indexById<T extends Identified>(items: T[]): Map<string, T> {
+/** The key type includes null, so that an optional reference can be looked up directly. */
+export function indexById<T extends Identified>(items: T[]): Map<string | null, T> {
   return new Map(items.map((item) => [item.id, item]));
 }
 

@@ -3,7 +3,6 @@ import { z } from "zod";
 import { photoCropSchema } from "./photo/crop";
 
 export const MAX_NAME_LENGTH = 40;
-export const MAX_PLATE_LENGTH = 20;
 export const MAX_TAG_LENGTH = 24;
 export const MAX_PLACE_LENGTH = 120;
 export const MAX_NOTES_LENGTH = 2000;
@@ -26,9 +25,10 @@ export const MANOEUVRE_TYPES = [
 export const THEME_IDS = ["lagoon", "cobalt", "ember", "midnight", "orchid", "asphalt"] as const;
 
 const idSchema = z.string().min(1);
+const countSchema = z.int().nonnegative();
 
 /** The output of `Date.toISOString`, so that string order equals chronological order. */
-const timestampSchema = z.iso.datetime({ precision: 3 });
+export const timestampSchema = z.iso.datetime({ precision: 3 });
 
 export const driverSchema = z.object({
   id: idSchema,
@@ -46,7 +46,7 @@ export const driverSchema = z.object({
 export const vehicleSchema = z.object({
   id: idSchema,
   name: z.string().min(1).max(MAX_NAME_LENGTH),
-  plate: z.string().max(MAX_PLATE_LENGTH).nullable(),
+  plate: z.string().nullable(),
   colour: z.string(),
   createdAt: timestampSchema,
 });
@@ -64,7 +64,14 @@ export const tripSchema = z.object({
   night: z.boolean(),
   weather: z.array(z.enum(WEATHER_TYPES)),
   roads: z.array(z.enum(ROAD_TYPES)),
-  manoeuvres: z.record(z.enum(MANOEUVRE_TYPES), z.int().nonnegative()),
+  manoeuvres: z.object({
+    reverse: countSchema,
+    hillStart: countSchema,
+    parallelPark: countSchema,
+    anglePark: countSchema,
+    bayPark: countSchema,
+    uTurn: countSchema,
+  }),
   tagIds: z.array(idSchema),
   notes: z.string().max(MAX_NOTES_LENGTH),
   updatedAt: timestampSchema,

@@ -1,6 +1,6 @@
 import type { Tag, Trip } from "./schemas";
 
-function foldTagName(name: string): string {
+export function foldTagName(name: string): string {
   return name.normalize("NFC").toLowerCase();
 }
 

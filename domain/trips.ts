@@ -1,7 +1,5 @@
-import { formatCount, formatKm } from "@/utils/formatNumber";
 import { truncateText } from "@/utils/truncateText";
 
-import { sumDistanceKm } from "./distance";
 import { type ManoeuvreType, MAX_PLACE_LENGTH, type Trip } from "./schemas";
 
 /** A trip before it is saved. Its id is fixed, so saving it twice yields one trip. */
@@ -59,18 +57,6 @@ export function sortTripsNewestFirst(trips: Trip[]): Trip[] {
     if (left.startAt !== right.startAt) return left.startAt < right.startAt ? 1 : -1;
     return left.id < right.id ? 1 : -1;
   });
-}
-
-/** Returns text such as "Home → Market" or "To Market", or "" if the trip has no places. */
-export function describeRoute({ fromLabel, toLabel }: Pick<Trip, PlaceFieldName>): string {
-  if (fromLabel && toLabel) return `${fromLabel} → ${toLabel}`;
-  if (fromLabel) return `From ${fromLabel}`;
-  return toLabel ? `To ${toLabel}` : "";
-}
-
-/** Returns text such as "3 trips · 42.0 km". */
-export function describeTripTotals(trips: Trip[]): string {
-  return `${formatCount(trips.length, "trip")} · ${formatKm(sumDistanceKm(trips))}`;
 }
 
 /** Fits an `address` from the geocoder into a place field. */

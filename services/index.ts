@@ -1,4 +1,6 @@
 import type { Clock } from "./clock";
+import type { DeviceInfo } from "./deviceInfo";
+import type { FileTransfer } from "./fileTransfer";
 import type { Geocoder } from "./geocoder";
 import type { ImageEditor } from "./imageEditor";
 import type { KeyValueStorage } from "./keyValueStorage";
@@ -12,6 +14,8 @@ import type { SystemSettings } from "./systemSettings";
 /** The device capabilities that an entry point hands to the app. */
 export type Services = {
   clock: Clock;
+  deviceInfo: DeviceInfo;
+  fileTransfer: FileTransfer;
   geocoder: Geocoder;
   imageEditor: ImageEditor;
   keyValueStorage: KeyValueStorage;

@@ -5,4 +5,5 @@ export type SystemSettings = {
   openLocationSettings(): Promise<void>;
   /** Sets the appearance of the system dialogs that this app opens. */
   setColorScheme(colorScheme: "light" | "dark"): void;
+  setScreenKeptAwake(isKeptAwake: boolean): Promise<void>;
 };

@@ -2,6 +2,7 @@ import { findById } from "@/domain/collections";
 import { normalizeTripLog, type TripLog } from "@/domain/tripLog";
 
 import { removeOrphanedData } from "./cleanup";
+import { readLastBackupAt } from "./persistence/lastBackup";
 import { initializeDatabase } from "./persistence/maintenance";
 import { readTripLog, writeTripLogChange } from "./persistence/tripLog";
 import { reconcileLocationTask } from "./recorder/controls";
@@ -12,8 +13,9 @@ import { getCurrentDate, type Stores } from "./state";
 export async function loadStores(stores: Stores): Promise<void> {
   try {
     const log = await stores.database.runExclusive(() => readStoredData(stores));
+    const lastBackupAt = await readLastBackupAt(stores.database.getGeneration());
     await reconcileLocationTask(stores);
-    stores.tripLog.setState({ ...log, loadStatus: "ready" });
+    stores.tripLog.setState({ ...log, lastBackupAt, loadStatus: "ready" });
   } catch (error) {
     stores.tripLog.setState({ loadStatus: "failed", loadError: String(error) });
     throw error;

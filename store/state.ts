@@ -19,6 +19,7 @@ export type TripLogState = TripLog & {
   /** Badges that were earned since launch and have not been announced. */
   newBadges: Badge[];
   undoableDeletions: TripDeletion[];
+  lastBackupAt: string | null;
 };
 
 export const INITIAL_TRIP_LOG_STATE: TripLogState = {
@@ -26,6 +27,7 @@ export const INITIAL_TRIP_LOG_STATE: TripLogState = {
   loadStatus: "loading",
   newBadges: [],
   undoableDeletions: [],
+  lastBackupAt: null,
 };
 
 export type RecorderState = {

@@ -15,6 +15,11 @@ export function formatDate(instant: Instant): string {
   return format(instant, "d MMM yyyy");
 }
 
+/** Returns text such as "2026-08-29". */
+export function formatIsoDate(instant: Instant): string {
+  return format(instant, "yyyy-MM-dd");
+}
+
 /** Returns text such as "January 2027". */
 export function formatMonth(instant: Instant): string {
   return format(instant, "MMMM yyyy");

@@ -1,7 +1,9 @@
 import { z } from "zod";
 
-import { MAX_NAME_LENGTH, MAX_PLATE_LENGTH } from "../schemas";
+import { MAX_NAME_LENGTH } from "../schemas";
 import { createTextSchema } from "./fields";
+
+const MAX_PLATE_LENGTH = 20;
 
 export const vehicleFormSchema = z.object({
   name: createTextSchema(MAX_NAME_LENGTH).min(1, "Enter a name for the vehicle."),

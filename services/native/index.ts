@@ -2,6 +2,8 @@ import type { Services } from "..";
 import type { PlatformViews } from "../platformViews";
 import { clock } from "./clock";
 import { DateTimePicker } from "./DateTimePicker";
+import { deviceInfo } from "./deviceInfo";
+import { fileTransfer } from "./fileTransfer";
 import { geocoder } from "./geocoder";
 import { imageEditor } from "./imageEditor";
 import { keyValueStorage } from "./keyValueStorage";
@@ -15,6 +17,8 @@ import { systemSettings } from "./systemSettings";
 
 export const nativeServices: Services = {
   clock,
+  deviceInfo,
+  fileTransfer,
   geocoder,
   imageEditor,
   keyValueStorage,

@@ -16,6 +16,12 @@ test("resolves a missing file to null", () => {
   expect(photoStorage.resolveUri("photos/a.jpeg")).toBeNull();
 });
 
+test("writes base64 content as bytes", async () => {
+  await photoStorage.writeBase64("photos/a.jpeg", "/9j/");
+
+  expect(mockFiles.get("file:///documents/photos/a.jpeg")).toEqual(Buffer.from([0xff, 0xd8, 0xff]));
+});
+
 test("lists files by their relative URI", async () => {
   mockFiles.set("file:///documents/photos/a.jpeg", Buffer.from("a"));
 

@@ -23,6 +23,11 @@ export const photoStorage: PhotoStorage = {
     ensurePhotoDirectory();
     await new File(absoluteUri).copy(getFile(photoUri));
   },
+  readBase64: (photoUri) => getFile(photoUri).base64(),
+  async writeBase64(photoUri, base64) {
+    ensurePhotoDirectory();
+    getFile(photoUri).write(base64, { encoding: "base64" });
+  },
   async listFiles() {
     const entries = ensurePhotoDirectory().list();
     return entries.map((entry) => `${PHOTO_DIRECTORY}/${entry.name}`);

@@ -1,5 +1,6 @@
 import { applicationId } from "expo-application";
 import { ActivityAction, startActivityAsync } from "expo-intent-launcher";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { openSettings } from "expo-linking";
 import { Appearance, Platform } from "react-native";
 
@@ -18,4 +19,6 @@ export const systemSettings: SystemSettings = {
     await startActivityAsync(ActivityAction.LOCATION_SOURCE_SETTINGS);
   },
   setColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme),
+  setScreenKeptAwake: (isKeptAwake) =>
+    isKeptAwake ? activateKeepAwakeAsync() : deactivateKeepAwake(),
 };

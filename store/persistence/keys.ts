@@ -8,6 +8,7 @@ export function getGenerationPrefix(generationId: string): string {
 // The remaining keys are relative to a generation prefix.
 
 export const DRIVER_DRAFT_KEY = "driver-draft";
+export const LAST_BACKUP_KEY = "last-backup-at";
 export const RECORDING_KEY = "recording";
 export const RECORDING_CHUNK_KEY_PREFIX = "recording-chunk:";
 export const TRACK_KEY_PREFIX = "track:";

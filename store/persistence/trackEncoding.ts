@@ -17,7 +17,7 @@ function isEncodedSegment(value: unknown): boolean {
  */
 export const encodedTrackSchema = z.array(z.custom<number[]>(isEncodedSegment));
 
-type EncodedTrack = z.infer<typeof encodedTrackSchema>;
+export type EncodedTrack = z.infer<typeof encodedTrackSchema>;
 
 export function encodeTrack(points: TrackPoint[]): EncodedTrack {
   return splitSegments(points).map((segmentPoints) => {

@@ -2,7 +2,7 @@ import { downsampleTrack, type TrackPoint } from "@/domain/track/geometry";
 
 import { type Generation, readValue, writeValue } from "./generation";
 import { getTrackKey } from "./keys";
-import { decodeTrack, encodedTrackSchema, encodeTrack } from "./trackEncoding";
+import { decodeTrack, type EncodedTrack, encodedTrackSchema, encodeTrack } from "./trackEncoding";
 
 /** Exceeds one point a second for the longest valid trip (24 h), and fits in one stored value. */
 export const MAX_TRACK_POINT_COUNT = 90_000;
@@ -18,6 +18,17 @@ export function writeTrack(
   tripId: string,
   points: TrackPoint[],
 ): Promise<void> {
-  const encoded = encodeTrack(downsampleTrack(points, MAX_TRACK_POINT_COUNT));
-  return writeValue(generation, getTrackKey(tripId), encoded);
+  return writeEncodedTrack(
+    generation,
+    tripId,
+    encodeTrack(downsampleTrack(points, MAX_TRACK_POINT_COUNT)),
+  );
+}
+
+export function writeEncodedTrack(
+  generation: Generation,
+  tripId: string,
+  track: EncodedTrack,
+): Promise<void> {
+  return writeValue(generation, getTrackKey(tripId), track);
 }

@@ -1,6 +1,8 @@
 import type { Services } from "@/services";
 
 import { FakeClock } from "./clock";
+import { FakeDeviceInfo } from "./deviceInfo";
+import { FakeFileTransfer } from "./fileTransfer";
 import { FakeGeocoder } from "./geocoder";
 import { FakeImageEditor } from "./imageEditor";
 import { FakeKeyValueStorage } from "./keyValueStorage";
@@ -21,6 +23,8 @@ export class FakeServices implements Services {
   readonly photoStorage = new FakePhotoStorage();
   readonly imageEditor = new FakeImageEditor(this.photoStorage);
   readonly networkMonitor = new FakeNetworkMonitor();
+  readonly fileTransfer = new FakeFileTransfer();
+  readonly deviceInfo = new FakeDeviceInfo();
   readonly randomGenerator = new FakeRandomGenerator();
   readonly systemSettings = new FakeSystemSettings();
 }

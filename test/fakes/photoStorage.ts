@@ -18,6 +18,10 @@ export class FakePhotoStorage implements PhotoStorage {
     await this.writeBase64(photoUri, this.readAbsoluteUri(absoluteUri));
   }
 
+  async readBase64(photoUri: string): Promise<string> {
+    return this.readAbsoluteUri(this.documentDirectory + photoUri);
+  }
+
   async writeBase64(photoUri: string, base64: string): Promise<void> {
     if (this.remainingWriteCount <= 0) throw new Error(`Injected write failure: uri=${photoUri}`);
     this.remainingWriteCount -= 1;

@@ -39,6 +39,31 @@ export class File {
     return mockFiles.has(this.uri);
   }
 
+  get size() {
+    return mockFiles.get(this.uri).length;
+  }
+
+  create() {
+    mockFiles.set(this.uri, Buffer.alloc(0));
+  }
+
+  write(content, { encoding }) {
+    mockFiles.set(this.uri, Buffer.from(content, encoding));
+  }
+
+  open() {
+    let offset = 0;
+    return {
+      writeBytes: (bytes) =>
+        mockFiles.set(this.uri, Buffer.concat([mockFiles.get(this.uri), bytes])),
+      readBytes: (length) => {
+        offset += length;
+        return mockFiles.get(this.uri).subarray(offset - length, offset);
+      },
+      close() {},
+    };
+  }
+
   /** Completes asynchronously and refuses to overwrite, as the native method does. */
   async copy(destination) {
     await new Promise(setImmediate);

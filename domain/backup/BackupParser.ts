@@ -1,0 +1,64 @@
+import { JSONParser, type ParsedElementInfo } from "@streamparser/json";
+
+import { BACKUP_MESSAGES, BackupError } from "./errors";
+import { BACKUP_FORMAT, BACKUP_VERSION, type BackupDocument, backupDocumentSchema } from "./format";
+import { TrackCollector } from "./TrackCollector";
+import { validateDocument } from "./validation";
+
+const SECTION_PATHS = Object.keys(backupDocumentSchema.shape).map((key) => `$.${key}`);
+
+/** Parses a backup file chunk by chunk. Both methods throw a BackupError to refuse the file. */
+export class BackupParser {
+  readonly tracks = new TrackCollector();
+  private readonly sections: Record<string, unknown> = {};
+  private readonly jsonParser = new JSONParser({
+    paths: [...SECTION_PATHS, "$.trackPoints.*"],
+    keepStack: false,
+  });
+
+  constructor() {
+    this.jsonParser.onValue = (element) => this.collectElement(element);
+  }
+
+  parseChunk(bytes: Uint8Array): void {
+    try {
+      this.jsonParser.write(bytes);
+    } catch {
+      this.rejectMalformedJson();
+    }
+    this.assertSupportedSoFar();
+  }
+
+  finishDocument(): BackupDocument {
+    if (!this.jsonParser.isEnded) this.rejectMalformedJson();
+    if (this.sections.format !== BACKUP_FORMAT) throw new BackupError(BACKUP_MESSAGES.notBackup);
+    const document = validateDocument(this.sections);
+    this.tracks.assertValid(document.trips);
+    return document;
+  }
+
+  private collectElement({ key, value, parent, stack }: ParsedElementInfo): void {
+    if (stack.length === 1) {
+      this.sections[String(key)] = value;
+    } else if (Array.isArray(parent)) {
+      this.tracks.addPoint(value);
+      parent.pop();
+    }
+  }
+
+  /** The format and version can stand anywhere in the file, so either may still be unknown. */
+  private assertSupportedSoFar(): void {
+    const { format, version } = this.sections;
+    if (format === undefined) return;
+    if (format !== BACKUP_FORMAT) throw new BackupError(BACKUP_MESSAGES.notBackup);
+    if (typeof version === "number" && version > BACKUP_VERSION) {
+      throw new BackupError(BACKUP_MESSAGES.newerVersion);
+    }
+  }
+
+  private rejectMalformedJson(): never {
+    this.assertSupportedSoFar();
+    const hasBackupContent = Object.keys(this.sections).length > 0 || this.tracks.pointCount > 0;
+    throw new BackupError(hasBackupContent ? BACKUP_MESSAGES.damaged : BACKUP_MESSAGES.notBackup);
+  }
+}
