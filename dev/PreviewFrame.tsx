@@ -5,11 +5,20 @@ import { SCENARIO_SCHEMAS } from "./options";
 
 const MIN_WIDTH_FOR_LINKS = 860;
 
+/**
+ * On a phone, a covered screen keeps its layout. In a browser it gets `display: none`, which makes
+ * FlashList measure every row as 0 px high and render all of them.
+ */
+const COVERED_SCREEN_CSS = `
+  [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
+`;
+
 /** Shows the app in a phone-width column, with links to the scenarios in a wide window. */
 export function PreviewFrame({ children }: { children: ReactNode }): ReactElement {
   const { width } = useWindowDimensions();
   return (
     <div style={styles.page}>
+      <style>{COVERED_SCREEN_CSS}</style>
       <main style={styles.phone}>{children}</main>
       {width >= MIN_WIDTH_FOR_LINKS && <ScenarioLinks />}
     </div>

@@ -12,6 +12,8 @@ import { options } from "./options";
 import { buildDataSet } from "./sampleData/dataSets";
 import { drawPortrait, PORTRAIT_PHOTO_URI } from "./sampleData/portrait";
 import { BrowserDateTimePicker } from "./standIns/BrowserDateTimePicker";
+import { browserDeviceInfo } from "./standIns/browserDeviceInfo";
+import { browserFileTransfer } from "./standIns/browserFileTransfer";
 import { browserNetworkMonitor } from "./standIns/browserNetworkMonitor";
 import { browserPhotoPicker } from "./standIns/browserPhotoPicker";
 import { createBrowserPhotoStorage } from "./standIns/browserPhotoStorage";
@@ -30,6 +32,8 @@ export async function createPreviewServices(): Promise<Services> {
   const isInMemory = options.data !== undefined || options.storage !== undefined;
   const services: Services = {
     clock,
+    deviceInfo: browserDeviceInfo,
+    fileTransfer: browserFileTransfer,
     geocoder: sampleGeocoder,
     imageEditor,
     keyValueStorage: isInMemory ? memoryStorage : keyValueStorage,

@@ -3,10 +3,14 @@ import type { ReactElement } from "react";
 
 import { useTripLog } from "@/context/StoresContext";
 
+import { BackupScreen } from "../screens/Backup";
 import { BadgesScreen } from "../screens/Badges";
+import { BugReportScreen } from "../screens/BugReport";
 import { DriverFormScreen } from "../screens/DriverForm";
 import { DriversScreen } from "../screens/Drivers";
+import { ExportScreen } from "../screens/Export";
 import { LoadErrorScreen } from "../screens/LoadError";
+import { RestoreScreen } from "../screens/Restore";
 import { TagFormScreen } from "../screens/TagForm";
 import { TagsScreen } from "../screens/Tags";
 import { ThemePickerScreen } from "../screens/ThemePicker";
@@ -24,23 +28,21 @@ export function RootStack(): ReactElement {
   const hasLoadFailed = useTripLog((log) => log.loadStatus === "failed");
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {hasLoadFailed ? (
-        <Stack.Screen name="LoadError" component={LoadErrorScreen} />
-      ) : (
-        <>
-          <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen name="TripForm" component={TripFormScreen} />
-          <Stack.Screen name="DriverForm" component={DriverFormScreen} />
-          <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
-          <Stack.Screen name="Drivers" component={DriversScreen} />
-          <Stack.Screen name="TripMap" component={TripMapScreen} />
-          <Stack.Screen name="Vehicles" component={VehiclesScreen} />
-          <Stack.Screen name="Tags" component={TagsScreen} />
-          <Stack.Screen name="TagForm" component={TagFormScreen} />
-          <Stack.Screen name="Badges" component={BadgesScreen} />
-          <Stack.Screen name="ThemePicker" component={ThemePickerScreen} />
-        </>
-      )}
+      <Stack.Screen name="Tabs" component={hasLoadFailed ? LoadErrorScreen : Tabs} />
+      <Stack.Screen name="TripForm" component={TripFormScreen} />
+      <Stack.Screen name="DriverForm" component={DriverFormScreen} />
+      <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
+      <Stack.Screen name="Drivers" component={DriversScreen} />
+      <Stack.Screen name="TripMap" component={TripMapScreen} />
+      <Stack.Screen name="Vehicles" component={VehiclesScreen} />
+      <Stack.Screen name="Tags" component={TagsScreen} />
+      <Stack.Screen name="TagForm" component={TagFormScreen} />
+      <Stack.Screen name="Badges" component={BadgesScreen} />
+      <Stack.Screen name="ThemePicker" component={ThemePickerScreen} />
+      <Stack.Screen name="Backup" component={BackupScreen} />
+      <Stack.Screen name="Restore" component={RestoreScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="BugReport" component={BugReportScreen} />
     </Stack.Navigator>
   );
 }

@@ -18,7 +18,6 @@ export type TripFormParams =
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  LoadError: undefined;
   TripForm: TripFormParams;
   /** Without a `driverId`, the form adds a driver. */
   DriverForm: { driverId?: string };
@@ -31,6 +30,10 @@ export type StackParams = {
   TagForm: { tagId?: string };
   Badges: undefined;
   ThemePicker: undefined;
+  Backup: undefined;
+  Restore: undefined;
+  Export: undefined;
+  BugReport: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

@@ -1,6 +1,7 @@
 import { STORAGE_ADVICE } from "@/constants/labels";
 import { useStores } from "@/context/StoresContext";
-import { describeRoute, type TripDraft } from "@/domain/trips";
+import type { TripDraft } from "@/domain/trips";
+import { describeRoute } from "@/domain/tripText";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { deleteTrip } from "@/store/tripDeletion";
 import { formatDate } from "@/utils/formatDate";

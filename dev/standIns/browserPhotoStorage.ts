@@ -1,3 +1,5 @@
+import { formatDataUri } from "@/domain/backup/format";
+import { getPhotoFormat } from "@/domain/photo/files";
 import type { PhotoStorage } from "@/services/photoStorage";
 
 /** Keeps photo files as object URLs and, if `isPersistent`, also in the browser's Cache Storage. */
@@ -19,6 +21,14 @@ export async function createBrowserPhotoStorage(isPersistent: boolean): Promise<
   return {
     resolveUri: (photoUri) => objectUrls.get(photoUri) ?? null,
     copyFile,
+    async readBase64(photoUri) {
+      const objectUrl = objectUrls.get(photoUri);
+      if (!objectUrl) throw new Error(`No such file: photoUri=${photoUri}`);
+      const bytes = new Uint8Array(await (await fetch(objectUrl)).arrayBuffer());
+      return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""));
+    },
+    writeBase64: (photoUri, base64) =>
+      copyFile(formatDataUri({ format: getPhotoFormat(photoUri), base64 }), photoUri),
     listFiles: async () => [...objectUrls.keys()],
     async removeFile(photoUri) {
       objectUrls.delete(photoUri);

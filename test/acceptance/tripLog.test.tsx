@@ -1,15 +1,19 @@
 import { screen } from "@testing-library/react-native";
 
+import { readUserData } from "../backups";
 import { buildDriver, buildTag, buildTrip, buildVehicle } from "../builders";
 import { simulateDrive } from "../drives";
+import { createInputFile } from "../fakes/fileTransfer";
 import {
   addManualTrip,
   fillField,
+  openMenuCard,
   openTab,
   pressButton,
   pressRole,
   stopDrive,
 } from "../interactions";
+import { createStoresWithPhoto } from "../photos";
 import { mountApp, renderApp } from "../renderApp";
 import { buildGpsTripSeed } from "../stores";
 
@@ -102,4 +106,37 @@ test("check 8: the trip map says that it needs a connection while offline", asyn
 
   expect(screen.getByText("Map needs a connection")).toBeVisible();
   expect(screen.getByText("41 points recorded")).toBeVisible();
+});
+
+test("check 9: a backup restores identical records, tracks and photos after a reinstall", async () => {
+  const source = await createStoresWithPhoto({
+    ...buildGpsTripSeed({ distanceKm: 120 }),
+    vehicles: [buildVehicle()],
+    tags: [buildTag()],
+  });
+  await mountApp(source.services);
+  await openMenuCard("Backup and restore");
+  await pressButton("Create backup");
+  screen.unmount();
+
+  const target = await mountApp();
+  target.services.fileTransfer.pickedFile = createInputFile(
+    source.services.fileTransfer.outputFiles[0].text,
+  );
+  await pressButton("Restore from a backup");
+  await pressButton("Choose a file");
+  await pressButton("Restore this backup");
+  await pressButton("Replace everything");
+
+  expect(await readUserData(target.stores)).toEqual(await readUserData(source.stores));
+});
+
+test("check 12: the CSV of 3 trips has a header and 3 rows of equal length", async () => {
+  const { services } = await renderApp({ trips: [buildTrip(), buildTrip(), buildTrip()] });
+  await openMenuCard("Export");
+
+  await pressButton("Share spreadsheet");
+
+  const lines = services.fileTransfer.outputFiles[0].text.trimEnd().split("\r\n");
+  expect(lines.map((line) => line.split(";").length)).toEqual([21, 21, 21, 21]);
 });

@@ -10,6 +10,8 @@ async function swipeLeft(page: Page) {
     session.send("Input.dispatchTouchEvent", { type, touchPoints });
   await sendTouch("touchStart", [{ x: 350, y: 230 }]);
   for (let x = 320; x > 40; x -= 30) await sendTouch("touchMove", [{ x, y: 230 }]);
+  // Holding still prevents a fling, which in a browser can pass several pages.
+  await page.waitForTimeout(150);
   await sendTouch("touchEnd", []);
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import type { ScreenProps } from "@/app/navigation/routes";
 import { ActionButton } from "@/components/ActionButton";
 import { AppText } from "@/components/AppText";
 import { EmptyState } from "@/components/EmptyState";
@@ -12,7 +13,7 @@ import { useStores, useTripLog } from "@/context/StoresContext";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { loadStores } from "@/store/launch";
 
-export function LoadErrorScreen(): ReactElement {
+export function LoadErrorScreen({ navigation }: ScreenProps<"Tabs">): ReactElement {
   const stores = useStores();
   const loadError = useTripLog((log) => log.loadError);
   const openSheet = useOpenSheet();
@@ -42,6 +43,12 @@ export function LoadErrorScreen(): ReactElement {
             icon="refresh"
             isBusy={retry.isRunning}
             onPress={retry.run}
+          />
+          <ActionButton
+            label="Restore from a backup"
+            icon="backup-restore"
+            variant="outlined"
+            onPress={() => navigation.navigate("Restore")}
           />
           <ActionButton label="Technical details" variant="text" onPress={showDetails} />
         </EmptyState>

@@ -8,7 +8,7 @@ import { VehicleTile } from "@/components/VehicleTile";
 import { STORAGE_ADVICE } from "@/constants/labels";
 import { useStores, useTripLog } from "@/context/StoresContext";
 import type { Vehicle } from "@/domain/schemas";
-import { describeTripTotals } from "@/domain/trips";
+import { describeTripTotals } from "@/domain/tripText";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { deleteVehicle, duplicateVehicle } from "@/store/vehicles";
 import { formatCount } from "@/utils/formatNumber";

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAppNavigation } from "@/app/navigation/routes";
 import { ActionButton } from "@/components/ActionButton";
 import { GoalFields, NameField } from "@/components/DriverForm/DriverFields";
 import { PhotoField } from "@/components/DriverForm/PhotoField";
@@ -16,6 +17,7 @@ import { useTheme } from "@/context/ThemeContext";
 
 export function FirstDriverForm(): ReactElement {
   const theme = useTheme();
+  const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const driverForm = useDriverForm(undefined);
   const { form, save } = driverForm;
@@ -40,9 +42,15 @@ export function FirstDriverForm(): ReactElement {
         </Row>
         <GoalFields form={form} />
       </FormBody>
-      <KeyboardStickyView offset={{ opened: SIZE.tabBar + insets.bottom }}>
+      {/* Only the first button rises above the keyboard. */}
+      <KeyboardStickyView offset={{ opened: SIZE.touchTarget + SIZE.tabBar + insets.bottom }}>
         <View style={[styles.footer, { backgroundColor: theme.background }]}>
           <ActionButton label="Get started" isBusy={save.isRunning} onPress={save.run} />
+          <ActionButton
+            label="Restore from a backup"
+            variant="text"
+            onPress={() => navigation.navigate("Restore")}
+          />
         </View>
       </KeyboardStickyView>
     </View>

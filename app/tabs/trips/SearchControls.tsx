@@ -11,7 +11,7 @@ import { Icon } from "@/components/Icon";
 import { SIZE, SPACING } from "@/constants/layout";
 import { FONT_FAMILIES } from "@/constants/textStyles";
 import { useTripLog } from "@/context/StoresContext";
-import { describeTripTotals } from "@/domain/trips";
+import { describeTripTotals } from "@/domain/tripText";
 
 import type { TripSearch } from "./useTripSearch";
 

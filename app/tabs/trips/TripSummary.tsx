@@ -10,7 +10,7 @@ import { useTheme } from "@/context/ThemeContext";
 import { findById } from "@/domain/collections";
 import type { Trip } from "@/domain/schemas";
 import { listTripTags } from "@/domain/tags";
-import { describeRoute } from "@/domain/trips";
+import { describeRoute } from "@/domain/tripText";
 import { formatRelativeDay, formatTime } from "@/utils/formatDate";
 import { formatDuration } from "@/utils/formatDuration";
 import { formatDecimal } from "@/utils/formatNumber";
