@@ -34,6 +34,10 @@ const config: ExpoConfig = {
   icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        "Kilopost shows your logbook to a computer on your Wi-Fi so that you can print it.",
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {

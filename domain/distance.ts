@@ -9,6 +9,15 @@ export function sumDistanceKm(trips: Pick<Trip, "distanceKm">[]): number {
   return trips.reduce((tenths, trip) => tenths + Math.round(trip.distanceKm * 10), 0) / 10;
 }
 
+/** Returns the running total after each of `items`. */
+export function accumulateDistancesKm(items: Pick<Trip, "distanceKm">[]): number[] {
+  let totalKm = 0;
+  return items.map(({ distanceKm }) => {
+    totalKm = roundToTenth(totalKm + distanceKm);
+    return totalKm;
+  });
+}
+
 export function computeRemainingKm(totalKm: number, targetKm: number): number {
   return Math.max(0, roundToTenth(targetKm - totalKm));
 }

@@ -10,6 +10,7 @@ import type { PhotoPicker } from "./photoPicker";
 import type { PhotoStorage } from "./photoStorage";
 import type { RandomGenerator } from "./randomGenerator";
 import type { SystemSettings } from "./systemSettings";
+import type { TcpListener } from "./tcpListener";
 
 /** The device capabilities that an entry point hands to the app. */
 export type Services = {
@@ -25,4 +26,5 @@ export type Services = {
   photoStorage: PhotoStorage;
   randomGenerator: RandomGenerator;
   systemSettings: SystemSettings;
+  tcpListener: TcpListener;
 };

@@ -14,6 +14,7 @@ import { photoStorage } from "./photoStorage";
 import { randomGenerator } from "./randomGenerator";
 import { hasMapsApiKey, RouteMap } from "./RouteMap";
 import { systemSettings } from "./systemSettings";
+import { tcpListener } from "./tcpListener";
 
 export const nativeServices: Services = {
   clock,
@@ -28,6 +29,7 @@ export const nativeServices: Services = {
   photoStorage,
   randomGenerator,
   systemSettings,
+  tcpListener,
 };
 
 export const nativeViews: PlatformViews = {

@@ -12,6 +12,7 @@ import { FakePhotoPicker } from "./photoPicker";
 import { FakePhotoStorage } from "./photoStorage";
 import { FakeRandomGenerator } from "./randomGenerator";
 import { FakeSystemSettings } from "./systemSettings";
+import { FakeTcpListener } from "./tcpListener";
 
 /** One simulated device. It imports no React Native module, so it also runs in plain Node. */
 export class FakeServices implements Services {
@@ -25,6 +26,7 @@ export class FakeServices implements Services {
   readonly networkMonitor = new FakeNetworkMonitor();
   readonly fileTransfer = new FakeFileTransfer();
   readonly deviceInfo = new FakeDeviceInfo();
+  readonly tcpListener = new FakeTcpListener();
   readonly randomGenerator = new FakeRandomGenerator();
   readonly systemSettings = new FakeSystemSettings();
 }

@@ -1,13 +1,17 @@
 import type { NetworkMonitor } from "@/services/networkMonitor";
 
-type NetworkState = { isOnline: boolean };
+type NetworkState = { isOnline: boolean; wifiAddress: string | null };
 
 export class FakeNetworkMonitor implements NetworkMonitor {
-  private state: NetworkState = { isOnline: true };
+  private state: NetworkState = { isOnline: true, wifiAddress: "192.168.1.24" };
   private readonly listeners = new Set<() => void>();
 
   async isOnline(): Promise<boolean> {
     return this.state.isOnline;
+  }
+
+  async getWifiAddress(): Promise<string | null> {
+    return this.state.wifiAddress;
   }
 
   subscribe(listener: () => void): () => void {
