@@ -9,7 +9,7 @@ export const SCENARIO_SCHEMAS = {
   location: z.enum(["denied", "blocked", "approximate", "servicesOff"]),
   gps: z.enum(["fast", "none"]),
   camera: z.enum(["denied", "blocked", "none"]),
-  network: z.enum(["offline"]),
+  network: z.enum(["offline", "noPorts"]),
   map: z.enum(["noKey", "timeout"]),
   storage: z.enum(["full", "unreadable"]),
 };

@@ -20,6 +20,7 @@ import { createBrowserPhotoStorage } from "./standIns/browserPhotoStorage";
 import { PreviewRouteMap } from "./standIns/PreviewRouteMap";
 import { sampleGeocoder } from "./standIns/sampleGeocoder";
 import { SimulatedLocationTracker } from "./standIns/SimulatedLocationTracker";
+import { WindowTcpListener } from "./standIns/WindowTcpListener";
 
 export const previewViews: PlatformViews = {
   DateTimePicker: BrowserDateTimePicker,
@@ -43,6 +44,7 @@ export async function createPreviewServices(): Promise<Services> {
     photoStorage: await createBrowserPhotoStorage(!isInMemory),
     randomGenerator,
     systemSettings: new FakeSystemSettings(),
+    tcpListener: new WindowTcpListener(),
   };
 
   if (options.data) {

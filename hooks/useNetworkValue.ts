@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useReducer, useState } from "react";
 
 import { useServices } from "@/context/StoresContext";
 import type { NetworkMonitor } from "@/services/networkMonitor";
@@ -7,23 +7,27 @@ import { useForegroundListener } from "./useForegroundListener";
 
 /**
  * Returns the result of `readValue`, which must keep its identity, or undefined while that is
- * unknown. It reads again after each network change and on return to the foreground.
+ * unknown. It reads again after each network change, on return to the foreground and, if given,
+ * every `pollIntervalMs`.
  */
 export function useNetworkValue<T>(
   readValue: (monitor: NetworkMonitor) => Promise<T>,
+  pollIntervalMs?: number,
 ): T | undefined {
   const { networkMonitor } = useServices();
   const [value, setValue] = useState<T>();
-  const [changeCount, setChangeCount] = useState(0);
+  const [requestCount, requestRead] = useReducer((count) => count + 1, 0);
 
-  useForegroundListener(() => setChangeCount((count) => count + 1));
-  useEffect(
-    () => networkMonitor.subscribe(() => setChangeCount((count) => count + 1)),
-    [networkMonitor],
-  );
+  useForegroundListener(requestRead);
+  useEffect(() => networkMonitor.subscribe(requestRead), [networkMonitor]);
+  useEffect(() => {
+    if (pollIntervalMs === undefined) return;
+    const timer = setInterval(requestRead, pollIntervalMs);
+    return () => clearInterval(timer);
+  }, [pollIntervalMs]);
   useEffect(() => {
     readValue(networkMonitor).then(setValue, () => setValue(undefined));
-  }, [networkMonitor, readValue, changeCount]);
+  }, [networkMonitor, readValue, requestCount]);
 
   return value;
 }

@@ -10,6 +10,7 @@ import { DriverFormScreen } from "../screens/DriverForm";
 import { DriversScreen } from "../screens/Drivers";
 import { ExportScreen } from "../screens/Export";
 import { LoadErrorScreen } from "../screens/LoadError";
+import { PrintScreen } from "../screens/Print";
 import { RestoreScreen } from "../screens/Restore";
 import { TagFormScreen } from "../screens/TagForm";
 import { TagsScreen } from "../screens/Tags";
@@ -39,6 +40,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="TagForm" component={TagFormScreen} />
       <Stack.Screen name="Badges" component={BadgesScreen} />
       <Stack.Screen name="ThemePicker" component={ThemePickerScreen} />
+      <Stack.Screen name="Print" component={PrintScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="Restore" component={RestoreScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />

@@ -30,6 +30,7 @@ export type StackParams = {
   TagForm: { tagId?: string };
   Badges: undefined;
   ThemePicker: undefined;
+  Print: undefined;
   Backup: undefined;
   Restore: undefined;
   Export: undefined;

@@ -6,9 +6,8 @@ import { options } from "../options";
 export const browserNetworkMonitor = new FakeNetworkMonitor();
 
 function updateState(): void {
-  browserNetworkMonitor.changeState({
-    isOnline: navigator.onLine && options.network !== "offline",
-  });
+  const isOnline = navigator.onLine && options.network !== "offline";
+  browserNetworkMonitor.changeState({ isOnline, wifiAddress: isOnline ? "192.168.1.24" : null });
 }
 
 updateState();

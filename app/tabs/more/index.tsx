@@ -57,6 +57,12 @@ export function MoreTab(): ReactElement {
           onPress={() => navigate("Export")}
         />
         <MenuCard
+          title="Print logbook"
+          icon="printer-outline"
+          caption="From a computer"
+          onPress={() => navigate("Print")}
+        />
+        <MenuCard
           title="Backup and restore"
           icon="backup-restore"
           caption={backupStatus.label}
