@@ -60,8 +60,9 @@ test("refuses changes after a failed load", async () => {
   await expect(updateSettings(stores, { themeId: "ember" })).rejects.toThrow("loadStatus=failed");
 });
 
-test("loads while the disk is full", async () => {
-  const { services } = await createSeededStores({ trips: [buildTrip()] });
+test("loads although a missing badge cannot be written", async () => {
+  const { services } = await createSeededStores({ trips: [buildTrip({ distanceKm: 100 })] });
+  services.keyValueStorage.values.set(services.keyValueStorage.findKeys(":badges")[0], "[]");
   services.keyValueStorage.remainingWriteCount = 0;
 
   expect(await launchAndGetStatus(services)).toBe("ready");

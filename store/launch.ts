@@ -6,7 +6,12 @@ import { readLastBackupAt } from "./persistence/lastBackup";
 import { initializeDatabase } from "./persistence/maintenance";
 import { readTripLog, writeTripLogChange } from "./persistence/tripLog";
 import { reconcileLocationTask } from "./recorder/controls";
-import { clearSavedRecording, loadRecordingChunks } from "./recorder/recordingState";
+import {
+  clearSavedRecording,
+  ensureRecorderLoaded,
+  loadRecordingChunks,
+  recoverLostRecording,
+} from "./recorder/recordingState";
 import { getCurrentDate, type Stores } from "./state";
 
 /** Loads everything that the UI needs. A failure sets `loadStatus`, rejects and overwrites nothing. */
@@ -27,6 +32,8 @@ async function readStoredData(stores: Stores): Promise<TripLog> {
   if (!(await database.loadGeneration())) {
     await initializeDatabase(database, services.randomGenerator.createUuid());
   }
+  // Loaded first, so that Restore can warn of an unsaved drive even if the log is damaged.
+  await ensureRecorderLoaded(stores);
   const storedLog = await readTripLog(database.getGeneration());
   await loadRecordingChunks(stores);
 
@@ -34,6 +41,8 @@ async function readStoredData(stores: Stores): Promise<TripLog> {
   if (recording && findById(storedLog.trips, recording.id)) await clearSavedRecording(stores);
 
   const log = normalizeTripLog(storedLog, getCurrentDate(stores));
+  const { activeDriverId } = log.settings;
+  if (!recording && activeDriverId) await recoverLostRecording(stores, activeDriverId);
   // A full disk must not prevent reading. The next launch derives the same values again.
   await Promise.allSettled([writeTripLogChange(database.getGeneration(), storedLog, log)]);
   return log;

@@ -2,6 +2,7 @@ import type { StoreApi } from "zustand/vanilla";
 
 import type { Recording } from "@/domain/recording";
 import type { Badge, Trip } from "@/domain/schemas";
+import type { LocationFix } from "@/domain/track/fixRules";
 import type { TrackPoint } from "@/domain/track/geometry";
 import { EMPTY_TRIP_LOG, type TripLog } from "@/domain/tripLog";
 import type { Services } from "@/services";
@@ -30,6 +31,14 @@ export const INITIAL_TRIP_LOG_STATE: TripLogState = {
   lastBackupAt: null,
 };
 
+/** The part of a recording's track that is stored in chunks. */
+export type StoredTrack = Pick<RecorderState, "chunkCount" | "chunks">;
+
+export type AppliedBatch = {
+  fixes: LocationFix[];
+  previousState: StoredTrack & { recording: Recording };
+};
+
 export type RecorderState = {
   isLoaded: boolean;
   /** Null while idle. A stopped recording stays until it is saved or discarded. */
@@ -37,6 +46,8 @@ export type RecorderState = {
   chunkCount: number;
   /** The points before `recording.recentPoints`. Complete only after `loadStores`. */
   chunks: TrackPoint[][];
+  /** The latest batches, oldest first. They are applied again if an earlier one arrives late. */
+  recentBatches: AppliedBatch[];
   /** True if the process was killed during the recording, until Resume or Finish. */
   isInterrupted: boolean;
   /** True while the newest fixes exist only in memory. Each batch retries the write. */
@@ -50,6 +61,7 @@ export const IDLE_RECORDER_STATE: RecorderState = {
   recording: null,
   chunkCount: 0,
   chunks: [],
+  recentBatches: [],
   isInterrupted: false,
   hasWriteError: false,
   locationAccess: null,

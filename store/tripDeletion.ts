@@ -1,4 +1,4 @@
-import { findById, removeById } from "@/domain/collections";
+import { findById, removeById, upsertById } from "@/domain/collections";
 import { sortTripsNewestFirst } from "@/domain/trips";
 
 import { removeOrphanedData } from "./cleanup";
@@ -22,7 +22,7 @@ export function undoTripDeletions(stores: Stores): Promise<void> {
     for (const deletion of [...stores.tripLog.getState().undoableDeletions].reverse()) {
       const { trips, badges, undoableDeletions } = stores.tripLog.getState();
       await commitChange(stores, {
-        trips: sortTripsNewestFirst([...trips, deletion.trip]),
+        trips: sortTripsNewestFirst(upsertById(trips, deletion.trip)),
         badges: [...deletion.badges, ...badges],
       });
       stores.tripLog.setState({ undoableDeletions: undoableDeletions.slice(0, -1) });

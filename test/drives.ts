@@ -45,3 +45,16 @@ export async function simulateDrive(services: FakeServices, options: DriveOption
     await services.locationTracker.deliverFixes(batch);
   }
 }
+
+/** Delivers one stationary fix a second at `positionKm`, and advances the clock by `durationS`. */
+export async function simulateParking(
+  services: FakeServices,
+  positionKm: number,
+  durationS: number,
+): Promise<void> {
+  for (let elapsedS = 0; elapsedS < durationS; elapsedS += 1) {
+    services.clock.timeMs += 1000;
+    const [fix] = buildFixes(services.clock.timeMs, { startKm: positionKm, distanceKm: 0 });
+    await services.locationTracker.deliverFixes([{ ...fix, speedMps: 0 }]);
+  }
+}

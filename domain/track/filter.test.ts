@@ -74,6 +74,20 @@ test("ignores a 30 s burst of fixes 2 km off the road", () => {
   expect(filterFixes(fixes).distanceKm).toBeCloseTo(10, 2);
 });
 
+test("ignores a burst whose last fix is reachable from the last valid fix", () => {
+  const sparseFixes = buildFixes(0, { distanceKm: 9 }).filter((_, index) => index % 10 === 0);
+
+  expect(filterFixes(displaceFixes(sparseFixes, 10, 13)).distanceKm).toBeCloseTo(9, 2);
+});
+
+test("does not start the track at a repeated wrong position", () => {
+  const wrongFixes = [0, 1, 2].map((timeS) => buildFix(timeS, -5000));
+
+  expect(
+    filterFixes([...wrongFixes, ...buildFixes(3000, { distanceKm: 2 })]).recentPoints[0].lat,
+  ).toBe(45.75);
+});
+
 test("starts a new segment after more than 30 s of speed rejections", () => {
   const fixes = displaceFixes(buildFixes(0, { distanceKm: 10 }), 100, Infinity);
 

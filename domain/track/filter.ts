@@ -1,7 +1,9 @@
 import { z } from "zod";
 
 import {
+  continuesJump,
   exceedsMaxSpeed,
+  isMoving,
   isSampleDue,
   isUsableFix,
   type LocationFix,
@@ -10,6 +12,7 @@ import {
 import { computeHaversineKm, type TrackPoint } from "./geometry";
 
 const CONFIRMING_FIX_COUNT = 3;
+const SUSTAINED_MOVEMENT_FIX_COUNT = 5;
 const MAX_REJECTION_DURATION_MS = 30_000;
 
 export const filterStateSchema = z.object({
@@ -19,6 +22,10 @@ export const filterStateSchema = z.object({
   lastValidFix: locationFixSchema.nullable(),
   /** The fixes that the speed rule has rejected since `lastValidFix`. */
   rejectedFixes: z.array(locationFixSchema),
+  /** The number of consecutive valid fixes that showed movement. */
+  movingFixCount: z.int(),
+  /** The time of the last point that was sampled during sustained movement. */
+  lastMovementMs: z.number().nullable(),
   segment: z.object({ index: z.int(), startDistanceKm: z.number(), validFixCount: z.int() }),
 });
 
@@ -33,6 +40,8 @@ export const INITIAL_FILTER_STATE: FilterState = {
   distanceKm: 0,
   lastValidFix: null,
   rejectedFixes: [],
+  movingFixCount: 0,
+  lastMovementMs: null,
   segment: { index: 0, startDistanceKm: 0, validFixCount: 0 },
   recentPoints: [],
 };
@@ -42,11 +51,16 @@ export function startNewSegment(state: FilterState): FilterState {
   if (state.segment.validFixCount === 0) return state;
   const index = state.segment.index + 1;
   return {
-    ...state,
+    ...removeStationarySegment(state),
     lastValidFix: null,
     rejectedFixes: [],
     segment: { index, startDistanceKm: state.distanceKm, validFixCount: 0 },
   };
+}
+
+/** Removes a last segment that is one isolated point, which would misplace the start or the end. */
+export function removeStationarySegment(state: FilterState): FilterState {
+  return state.distanceKm === state.segment.startDistanceKm ? clearSegment(state) : state;
 }
 
 /** Returns the state after `fix` has been rejected, accepted, or accepted and sampled. */
@@ -55,7 +69,10 @@ export function applyFix(state: FilterState, fix: LocationFix): FilterState {
   if (!isUsableFix(fix)) return state;
   if (!lastValidFix) return acceptFix(state, fix);
   if (fix.timestampMs <= lastValidFix.timestampMs) return state;
-  if (!exceedsMaxSpeed(lastValidFix, fix)) return acceptFix(state, fix);
+  const isJump =
+    exceedsMaxSpeed(lastValidFix, fix) ||
+    continuesJump(lastValidFix, state.rejectedFixes.at(-1), fix);
+  if (!isJump) return acceptFix(state, fix);
 
   // In an unconfirmed segment the earlier fixes may be the outliers.
   if (state.segment.validFixCount < CONFIRMING_FIX_COUNT) {
@@ -81,11 +98,13 @@ function clearSegment(state: FilterState): FilterState {
 }
 
 function acceptFix(state: FilterState, fix: LocationFix): FilterState {
-  const { segment, recentPoints } = state;
+  const { segment, recentPoints, lastValidFix } = state;
+  const movingFixCount = lastValidFix && isMoving(lastValidFix, fix) ? state.movingFixCount + 1 : 0;
   const acceptedState: FilterState = {
     ...state,
     lastValidFix: fix,
     rejectedFixes: [],
+    movingFixCount,
     segment: { ...segment, validFixCount: segment.validFixCount + 1 },
   };
   const lastPoint = segment.validFixCount > 0 ? recentPoints.at(-1) : undefined;
@@ -97,5 +116,7 @@ function acceptFix(state: FilterState, fix: LocationFix): FilterState {
     ...acceptedState,
     distanceKm: state.distanceKm + (lastPoint ? computeHaversineKm(lastPoint, point) : 0),
     recentPoints: [...recentPoints, point],
+    lastMovementMs:
+      movingFixCount >= SUSTAINED_MOVEMENT_FIX_COUNT ? timestampMs : state.lastMovementMs,
   };
 }

@@ -20,6 +20,16 @@ export function computeHaversineKm(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+/** Returns the distance along the track to each of `points`, excluding gaps between segments. */
+export function accumulateTrackDistancesKm(points: TrackPoint[]): number[] {
+  let totalKm = 0;
+  return points.map((point, index) => {
+    const previous = points[index - 1];
+    if (previous?.segment === point.segment) totalKm += computeHaversineKm(previous, point);
+    return totalKm;
+  });
+}
+
 /** Groups consecutive `points` that have the same segment index. */
 export function splitSegments(points: TrackPoint[]): TrackPoint[][] {
   const segments: TrackPoint[][] = [];

@@ -1,4 +1,4 @@
-import { computeHaversineKm, type TrackPoint } from "./geometry";
+import { accumulateTrackDistancesKm, type TrackPoint } from "./geometry";
 
 type Waypoint = { point: TrackPoint; distanceKm: number };
 
@@ -8,12 +8,8 @@ const MAX_WAYPOINT_COUNT = 5;
 
 /** Returns a few points at round distances along the track, excluding its two ends. */
 export function listWaypoints(points: TrackPoint[]): Waypoint[] {
-  let totalKm = 0;
-  const distancesKm = points.map((point, index) => {
-    const previous = points[index - 1];
-    if (previous?.segment === point.segment) totalKm += computeHaversineKm(previous, point);
-    return totalKm;
-  });
+  const distancesKm = accumulateTrackDistancesKm(points);
+  const totalKm = distancesKm.at(-1) ?? 0;
   const spacingKm = SPACINGS_KM.find((km) => totalKm / km <= MAX_WAYPOINT_COUNT) ?? MAX_SPACING_KM;
 
   const waypoints: Waypoint[] = [];

@@ -14,6 +14,10 @@ function resolveKey(generation: Generation, key: string): string {
   return getGenerationPrefix(generation.id) + key;
 }
 
+export async function hasValue(generation: Generation, key: string): Promise<boolean> {
+  return (await generation.storage.getItem(resolveKey(generation, key))) !== null;
+}
+
 /** Rejects if the value is invalid. A missing key is valid only if `schema` accepts null. */
 export async function readValue<T>(
   generation: Generation,

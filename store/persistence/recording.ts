@@ -4,7 +4,7 @@ import { type Recording, recordingSchema } from "@/domain/recording";
 import { RETAINED_POINT_COUNT } from "@/domain/track/filter";
 import type { TrackPoint } from "@/domain/track/geometry";
 
-import { type Generation, readValue, removeValues, writeValue } from "./generation";
+import { type Generation, hasValue, readValue, removeValues, writeValue } from "./generation";
 import { getRecordingChunkKey, listRecordingChunkKeys, RECORDING_KEY } from "./keys";
 import { decodeTrack, encodedTrackSchema, encodeTrack } from "./trackEncoding";
 
@@ -25,15 +25,24 @@ export async function readRecordingRow(generation: Generation): Promise<Recordin
   return { recording: { ...fields, recentPoints: decodeTrack(recentPoints) }, chunkCount };
 }
 
+/** A missing chunk is empty: the row holds the distance, and a gap must not block the launch. */
 export function readRecordingChunks(
   generation: Generation,
   chunkCount: number,
 ): Promise<TrackPoint[][]> {
   return Promise.all(
     listRecordingChunkKeys(chunkCount).map(async (key) =>
-      decodeTrack(await readValue(generation, key, encodedTrackSchema)),
+      decodeTrack((await readValue(generation, key, encodedTrackSchema.nullable())) ?? []),
     ),
   );
+}
+
+/** iOS drops a key after one failed read. Resolves to no points unless that happened to the row. */
+export async function readPointsOfLostRecording(generation: Generation): Promise<TrackPoint[]> {
+  if (await hasValue(generation, RECORDING_KEY)) return [];
+  let chunkCount = 0;
+  while (await hasValue(generation, getRecordingChunkKey(chunkCount))) chunkCount += 1;
+  return (await readRecordingChunks(generation, chunkCount)).flat();
 }
 
 /**
@@ -62,7 +71,8 @@ export async function writeRecording(
 }
 
 export async function removeRecording(generation: Generation, chunkCount: number): Promise<void> {
-  await removeValues(generation, [RECORDING_KEY]);
+  // Storing null distinguishes a removed row from a lost one.
+  await writeValue(generation, RECORDING_KEY, null);
   // The removal is committed. The next launch removes the chunks that remain after a failure.
   await Promise.allSettled([removeValues(generation, listRecordingChunkKeys(chunkCount))]);
 }

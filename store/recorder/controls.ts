@@ -1,4 +1,9 @@
-import { applyRecordingEvent, createRecording, type Recording } from "@/domain/recording";
+import {
+  applyRecordingEvent,
+  createRecording,
+  pauseAtLastPoint,
+  type Recording,
+} from "@/domain/recording";
 import type { LocationAccess } from "@/services/locationTracker";
 
 import { removeRecording } from "../persistence/recording";
@@ -43,15 +48,14 @@ export function discardRecording(stores: Stores): Promise<void> {
 
 /**
  * Aligns the location task with the stored recording when the UI launches. A drive whose task kept
- * delivering continues; any other is paused at its last heartbeat and marked as interrupted.
+ * delivering continues; any other is paused at its last point and marked as interrupted.
  */
 export function reconcileLocationTask(stores: Stores): Promise<void> {
   return stores.database.runExclusive(async () => {
     const { recording, isInterrupted } = stores.recorder.getState();
     if (recording?.state === "recording") {
       if (!isInterrupted && (await tryRestartTask(stores))) return;
-      const pausedRecording = applyRecordingEvent(recording, "pause", recording.heartbeatMs);
-      await commitOrBufferRecording(stores, pausedRecording);
+      await commitOrBufferRecording(stores, pauseAtLastPoint(recording));
       stores.recorder.setState({ isInterrupted: true });
     }
     // Unavailable location services must not block the log, and the recorder ignores stray fixes.
@@ -94,7 +98,7 @@ async function openInterval(
       await locationTracker.stopTask();
       throw error;
     }
-    stores.recorder.setState({ isInterrupted: false });
+    stores.recorder.setState({ isInterrupted: false, recentBatches: [] });
   });
   return locationAccess;
 }
@@ -104,7 +108,8 @@ async function closeInterval(stores: Stores, event: "pause" | "stop"): Promise<R
   await waitForFreshFix(stores);
   return stores.database.runExclusive(async () => {
     const recording = applyRecordingEvent(requireRecording(stores), event, clock.getTimeMs());
-    await commitRecording(stores, recording);
+    // A full disk must not keep the distance counting.
+    await commitOrBufferRecording(stores, recording);
     stores.recorder.setState({ isInterrupted: false });
     await locationTracker.stopTask();
     return recording;

@@ -1,16 +1,17 @@
 // Keeps the recorder store and its persisted copy in sync. The caller of each asynchronous function
 // must be inside `database.runExclusive`.
 
-import { FIX_TIMEOUT_MS, type Recording } from "@/domain/recording";
+import { FIX_TIMEOUT_MS, reconstructRecording, type Recording } from "@/domain/recording";
 import type { TrackPoint } from "@/domain/track/geometry";
 
 import {
+  readPointsOfLostRecording,
   readRecordingChunks,
   readRecordingRow,
   removeRecording,
   writeRecording,
 } from "../persistence/recording";
-import { IDLE_RECORDER_STATE, type RecorderState, type Stores } from "../state";
+import { IDLE_RECORDER_STATE, type RecorderState, type StoredTrack, type Stores } from "../state";
 
 export function listRecordedPoints(
   state: Pick<RecorderState, "chunks" | "recording">,
@@ -34,15 +35,26 @@ function wasInterrupted({ state, heartbeatMs }: Recording, nowMs: number): boole
 }
 
 export async function loadRecordingChunks(stores: Stores): Promise<void> {
-  await ensureRecorderLoaded(stores);
   const { chunkCount } = stores.recorder.getState();
   const chunks = await readRecordingChunks(stores.database.getGeneration(), chunkCount);
   stores.recorder.setState({ chunks });
 }
 
-/** Persists and then publishes `recording`. */
-export async function commitRecording(stores: Stores, recording: Recording): Promise<void> {
-  const { chunkCount, chunks } = stores.recorder.getState();
+/** Offers the chunks of a recording whose row is lost as an unsaved drive of `driverId`. */
+export async function recoverLostRecording(stores: Stores, driverId: string): Promise<void> {
+  const points = await readPointsOfLostRecording(stores.database.getGeneration());
+  if (points.length === 0) return;
+  const id = stores.services.randomGenerator.createUuid();
+  await commitOrBufferRecording(stores, reconstructRecording(id, driverId, points));
+}
+
+/** Persists and then publishes `recording`, whose `recentPoints` follow `storedTrack`. */
+export async function commitRecording(
+  stores: Stores,
+  recording: Recording,
+  storedTrack: StoredTrack = stores.recorder.getState(),
+): Promise<void> {
+  const { chunkCount, chunks } = storedTrack;
   const generation = stores.database.getGeneration();
   const { newChunks, ...row } = await writeRecording(generation, { recording, chunkCount });
   stores.recorder.setState({
@@ -53,11 +65,15 @@ export async function commitRecording(stores: Stores, recording: Recording): Pro
 }
 
 /** Like `commitRecording`, but a failed write keeps `recording` in memory for the next attempt. */
-export async function commitOrBufferRecording(stores: Stores, recording: Recording): Promise<void> {
+export async function commitOrBufferRecording(
+  stores: Stores,
+  recording: Recording,
+  { chunkCount, chunks }: StoredTrack = stores.recorder.getState(),
+): Promise<void> {
   try {
-    await commitRecording(stores, recording);
+    await commitRecording(stores, recording, { chunkCount, chunks });
   } catch {
-    stores.recorder.setState({ recording, hasWriteError: true });
+    stores.recorder.setState({ recording, chunkCount, chunks, hasWriteError: true });
   }
 }
 

@@ -66,6 +66,7 @@ test("check 5: a 6 km trip on top of 95 km earns the 100 km badge, dated today",
 
 test("check 6: a drive recorded offline with no UI mounted has a distance and coordinate labels", async () => {
   const { services } = await renderApp();
+  services.geocoder.labels = ["Lyon", "Lyon"];
   services.networkMonitor.changeState({ isOnline: false });
   await openTab("Record");
   await pressButton("Start");

@@ -17,7 +17,6 @@ const ACCESS_POLL_INTERVAL_MS = 3000;
 export function RecordingNotices({ recording, nowMs }: RecordingNoticesProps): ReactElement {
   const stores = useStores();
   const isInterrupted = useRecorder((state) => state.isInterrupted);
-  const hasWriteError = useRecorder((state) => state.hasWriteError);
   const locationProblem = useLocationProblem();
   const isSignalLost =
     recording.state === "recording" && getSignalQuality(recording, nowMs) === "lost";
@@ -35,14 +34,6 @@ export function RecordingNotices({ recording, nowMs }: RecordingNoticesProps): R
           icon="restore-alert"
           title="This drive was interrupted"
           message="Kilopost was closed. Everything recorded until then is safe."
-        />
-      )}
-      {hasWriteError && (
-        <NoticeCard
-          icon="content-save-alert-outline"
-          color="danger"
-          title="This drive is not being saved"
-          message="Free up some space and keep Kilopost running. It is still counting."
         />
       )}
       {locationProblem && (

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { NoticeCard } from "@/components/NoticeCard";
 import { ScrollBody } from "@/components/Screen/ScrollBody";
 import { useRecorder, useStores } from "@/context/StoresContext";
 import { useForegroundListener } from "@/hooks/useForegroundListener";
@@ -13,6 +14,7 @@ import { UnsavedDriveView } from "./UnsavedDriveView";
 export function RecordTab({ driver }: TabContentProps): ReactElement {
   const stores = useStores();
   const recording = useRecorder((state) => state.recording);
+  const hasWriteError = useRecorder((state) => state.hasWriteError);
   const wasAccessChecked = useRecorder((state) => state.locationAccess !== null);
 
   // The user may have changed a permission or switch in the system settings.
@@ -23,6 +25,14 @@ export function RecordTab({ driver }: TabContentProps): ReactElement {
   const RecordingView = recording?.state === "stopped" ? UnsavedDriveView : LiveView;
   return (
     <ScrollBody>
+      {hasWriteError && (
+        <NoticeCard
+          icon="content-save-alert-outline"
+          color="danger"
+          title="This drive is not being saved"
+          message="Free up some space. Nothing is lost as long as Kilopost keeps running."
+        />
+      )}
       {recording ? <RecordingView recording={recording} /> : <IdleView driver={driver} />}
     </ScrollBody>
   );

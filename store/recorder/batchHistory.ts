@@ -1,0 +1,49 @@
+// Android delivers batches as independent jobs, so one can arrive after its successor.
+
+import type { LocationFix } from "@/domain/track/fixRules";
+
+import type { AppliedBatch } from "../state";
+
+const MAX_HISTORY_FIX_COUNT = 60;
+
+/**
+ * Returns the batch to apply and the history that ends with it. If `newBatch` is late, the result
+ * also contains the batches after it and starts from the state before them.
+ */
+export function mergeIntoHistory(
+  history: AppliedBatch[],
+  newBatch: AppliedBatch,
+): { batch: AppliedBatch; history: AppliedBatch[] } {
+  const knownTimesMs = new Set(listFixes(history).map((fix) => fix.timestampMs));
+  const unknownFixes = newBatch.fixes.filter((fix) => !knownTimesMs.has(fix.timestampMs));
+  const lateIndex = history.findIndex((batch) =>
+    unknownFixes.some((fix) => isWithinBatch(fix, batch)),
+  );
+  const earlierBatches = lateIndex === -1 ? history : history.slice(0, lateIndex);
+  const mergedBatches = [...history.slice(earlierBatches.length), newBatch];
+  const batch = { fixes: listFixes(mergedBatches), previousState: mergedBatches[0].previousState };
+  return { batch, history: trimHistory([...earlierBatches, batch]) };
+}
+
+function listFixes(batches: AppliedBatch[]): LocationFix[] {
+  return batches.flatMap((batch) => batch.fixes);
+}
+
+/** Returns true if `fix` is later than the state before `batch` and earlier than one of its fixes. */
+function isWithinBatch(
+  { timestampMs }: LocationFix,
+  { fixes, previousState }: AppliedBatch,
+): boolean {
+  const { lastValidFix, resumedAtMs } = previousState.recording;
+  const startMs = lastValidFix?.timestampMs ?? resumedAtMs;
+  return timestampMs >= startMs && fixes.some((other) => other.timestampMs > timestampMs);
+}
+
+function trimHistory(history: AppliedBatch[]): AppliedBatch[] {
+  let fixCount = 0;
+  const lastExcessIndex = history.findLastIndex((batch) => {
+    fixCount += batch.fixes.length;
+    return fixCount > MAX_HISTORY_FIX_COUNT;
+  });
+  return history.slice(lastExcessIndex + 1);
+}
