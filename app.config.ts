@@ -79,7 +79,8 @@ const config: ExpoConfig = {
           "Kilopost uses your location to measure the distance and route of a practice drive, also while the phone is locked.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never requested, but the App Store requires the text because the library links CoreMotion.
+        motionUsagePermission: "Kilopost does not read your motion or fitness activity.",
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: "./assets/notification-icon.png",

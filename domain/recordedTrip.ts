@@ -12,7 +12,7 @@ const MAX_TRAILING_IDLE_MS = 15 * millisecondsInMinute;
 /** The apparent altitude of the sun's centre when its upper edge is on the horizon. */
 const SUNSET_ALTITUDE_DEGREES = -0.27;
 
-export type RecordedTrip = {
+type RecordedTrip = {
   draft: TripDraft;
   /** True if the duration ends at the last movement instead of at Stop. */
   isIdleTimeTrimmed: boolean;

@@ -59,7 +59,7 @@ export function reconstructRecording(
   };
 }
 
-export type RecordingEvent = "pause" | "resume" | "stop";
+type RecordingEvent = "pause" | "resume" | "stop";
 
 export function applyRecordingEvent(
   recording: Recording,

@@ -28,7 +28,7 @@ test.each([
   const { session, state, listener } = createSession();
   listener.unavailablePorts = ports;
 
-  await session.bindAddress("192.168.1.24");
+  await Promise.all([session.bindAddress("192.168.1.24"), jest.advanceTimersByTimeAsync(1000)]);
 
   expect(state).toMatchObject(expected);
 });
@@ -123,7 +123,7 @@ test("closes a connection whose request is incomplete after 10 s", async () => {
   expect(connection.isClosed).toBe(true);
 });
 
-test("a seventeenth connection displaces only the oldest idle one", async () => {
+test("a seventeenth connection evicts only the oldest idle one", async () => {
   const { listener } = await startSession();
 
   const connections = Array.from({ length: 17 }, () => listener.openConnection());

@@ -6,10 +6,10 @@ import type { ListenOptions, TcpServer } from "@/services/tcpListener";
 
 import { createRefusal, handlePrintRequest, MAX_WRONG_PIN_COUNT } from "./handlePrintRequest";
 import { ConnectionPool, type ReceivedRequest, type Reply } from "./http/ConnectionPool";
+import { listenOnFreePort } from "./listenOnFreePort";
 import { generatePin } from "./pin";
 
 export const SESSION_DURATION_MS = 15 * millisecondsInMinute;
-const PREFERRED_PORT = 8080;
 
 export type EndReason = "stopped" | "expired" | "locked" | "failed";
 
@@ -71,17 +71,13 @@ export class PrintSession {
   }
 
   private async openServer(ipAddress: string): Promise<void> {
-    const { tcpListener } = this.services;
-    const options: ListenOptions = {
+    const options: Omit<ListenOptions, "port"> = {
       host: ipAddress,
-      port: PREFERRED_PORT,
       onConnection: (connection) =>
-        this.state.endReason ? connection.destroy() : this.connections.accept(connection),
+        this.state.endReason ? connection.destroy() : this.connections.acceptConnection(connection),
       onError: () => this.end("failed"),
     };
-    this.server = await tcpListener
-      .listen(options)
-      .catch(() => tcpListener.listen({ ...options, port: 0 }));
+    this.server = await listenOnFreePort(this.services.tcpListener, options);
     // The session can end while the listener is starting.
     if (this.state.endReason) return this.closeSockets();
 
@@ -116,7 +112,7 @@ export class PrintSession {
   private closeSockets(): void {
     this.server?.close();
     this.server = null;
-    this.connections.destroyAll();
+    this.connections.destroyAllConnections();
   }
 
   private updateState(change: Partial<PrintSessionState>): void {

@@ -74,7 +74,7 @@ test.each([
   expect(await services.photoStorage.listFiles()).toEqual(listPhotoFiles(driver));
 });
 
-test("launch removes the photo files that a kill left behind", async () => {
+test("launch removes orphaned photo files", async () => {
   const { services, driver } = await createStoresWithPhoto();
   services.photoStorage.files.set("photos/orphan.jpeg", "");
 

@@ -5,7 +5,7 @@ import { type Vehicle, vehicleSchema } from "@/domain/schemas";
 import { updateTripLog } from "./commit";
 import { getCurrentDate, type Stores } from "./state";
 
-export type VehicleDraft = Omit<Vehicle, "createdAt">;
+type VehicleDraft = Omit<Vehicle, "createdAt">;
 
 /** Creates the vehicle, or updates the one with the id of `draft`. */
 export function saveVehicle(stores: Stores, draft: VehicleDraft): Promise<void> {

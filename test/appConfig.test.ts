@@ -44,13 +44,14 @@ test("iOS may receive locations in the background", () => {
   expect(ios.infoPlist.UIBackgroundModes).toContain("location");
 });
 
-test("iOS declares only the permissions that the app uses", () => {
+test("iOS declares neither the microphone nor permanent location access", () => {
   const usageKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith("UsageDescription"));
 
   expect(usageKeys.sort()).toEqual([
     "NSCameraUsageDescription",
     "NSLocalNetworkUsageDescription",
     "NSLocationWhenInUseUsageDescription",
+    "NSMotionUsageDescription",
     "NSPhotoLibraryUsageDescription",
   ]);
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import { simulateDrive } from "./drives";
 import type { FakeServices } from "./fakes";
@@ -15,7 +15,7 @@ export function pressButton(name: string | RegExp) {
 }
 
 export function openTab(name: string) {
-  return pressRole("tab", name);
+  return pressRole(Platform.select({ ios: "button", android: "tab" }), name);
 }
 
 /** Triggers the accessibility action that stands for a swipe on the row `name`. */

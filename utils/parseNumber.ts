@@ -1,4 +1,4 @@
-export type ParsedNumber =
+type ParsedNumber =
   | { kind: "number"; value: number }
   /** Text such as "1,250", whose separator is a decimal mark or a thousands separator. */
   | { kind: "ambiguous"; decimalValue: number; groupedValue: number }

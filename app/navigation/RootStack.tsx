@@ -24,11 +24,14 @@ import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+// The full-screen back gesture of iOS 26 would compete with row swipes and the map.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 /** No screen is a native modal, because one would cover the sheets and toasts. */
 export function RootStack(): ReactElement {
   const hasLoadFailed = useTripLog((log) => log.loadStatus === "failed");
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={hasLoadFailed ? LoadErrorScreen : Tabs} />
       <Stack.Screen name="TripForm" component={TripFormScreen} />
       <Stack.Screen name="DriverForm" component={DriverFormScreen} />

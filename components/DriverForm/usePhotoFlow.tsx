@@ -37,7 +37,7 @@ export function usePhotoFlow(
 ): PhotoFlow {
   const stores = useStores();
   const openOverlay = useOpenOverlay();
-  const choose = useChoiceSheet();
+  const requestChoice = useChoiceSheet();
   const openSettings = useOpenSystemSettings("app");
   const [isProcessing, setIsProcessing] = useState(false);
 
@@ -78,7 +78,7 @@ export function usePhotoFlow(
   }
 
   async function explainProblem(problem: PhotoProblem): Promise<void> {
-    await performAction(await choose(PROBLEM_SHEETS[problem]));
+    await performAction(await requestChoice(PROBLEM_SHEETS[problem]));
   }
 
   useInterruptedDriverForm(async ({ driverId, values }) => {
@@ -90,7 +90,7 @@ export function usePhotoFlow(
   });
 
   const sourceSheet = useAsyncAction(
-    async () => performAction(await choose(buildSourceSheet(hasPhoto))),
+    async () => performAction(await requestChoice(buildSourceSheet(hasPhoto))),
     "The photo could not be loaded. Check your free space, or try another photo.",
   );
 

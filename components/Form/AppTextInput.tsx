@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { FONT_FAMILIES, TEXT_VARIANTS } from "@/constants/textStyles";
 import { useTheme } from "@/context/ThemeContext";
 
-export type AppTextInputProps = TextInputProps & { ref?: Ref<TextInput> };
+type AppTextInputProps = TextInputProps & { ref?: Ref<TextInput> };
 
 /** A borderless text input in the theme's font, colours and keyboard appearance. */
 export function AppTextInput({ style, ...props }: AppTextInputProps): ReactElement {

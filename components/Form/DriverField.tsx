@@ -27,7 +27,7 @@ export function DriverField({
   onChange,
 }: DriverFieldProps): ReactElement {
   const drivers = useTripLog((log) => log.drivers);
-  const choose = useChoiceSheet();
+  const requestChoice = useChoiceSheet();
   const selectedDriver = findById(drivers, driverId);
 
   async function chooseDriver(): Promise<void> {
@@ -38,7 +38,7 @@ export function DriverField({
       isSelected: driver.id === driverId,
     }));
     if (allowsAllDrivers) choices.push({ ...ALL_DRIVERS, isSelected: driverId === null });
-    const choice = await choose({ title: "Which driver?", choices });
+    const choice = await requestChoice({ title: "Which driver?", choices });
     if (choice !== undefined) onChange(choice);
   }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 export type FieldMessageProps = {
   error?: string;
@@ -10,11 +11,12 @@ export type FieldMessageProps = {
 };
 
 export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement | null {
+  useAnnouncement(error ?? hint);
   if (!error && !hint) return null;
   return (
     <AppText
       role={error ? "alert" : undefined}
-      aria-live="polite"
+
       variant="caption"
       color={error ? "danger" : "textMuted"}
       style={styles.message}

@@ -17,13 +17,13 @@ export function useDiscardGuard(
   message = "What you entered here has not been saved.",
 ): (action?: NavigationAction) => void {
   const navigation = useNavigation();
-  const confirm = useConfirmSheet();
+  const requestConfirmation = useConfirmSheet();
   const isBypassedRef = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
     const canLeave =
       isBypassedRef.current ||
-      (await confirm({
+      (await requestConfirmation({
         title: "Discard your changes?",
         message,
         confirmLabel: "Discard changes",

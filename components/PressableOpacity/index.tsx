@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -14,13 +15,15 @@ export type PressableOpacityProps = Omit<PressableProps, "style" | "onPress"> & 
 
 /** The base of every control: a button by default, with pressed and disabled feedback. */
 export function PressableOpacity({
+  role = "button",
   style,
   onPress,
   ...props
 }: PressableOpacityProps): ReactElement {
   return (
     <Pressable
-      role="button"
+      // iOS has no accessibility trait for a tab.
+      role={role === "tab" && Platform.OS === "ios" ? "button" : role}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
       onPress={() => onPress()}
       {...props}

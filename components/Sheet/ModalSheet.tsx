@@ -3,7 +3,6 @@ import {
   type BottomSheetBackdropProps,
   BottomSheetModal,
   BottomSheetScrollView,
-  useBottomSheetModal,
 } from "@gorhom/bottom-sheet";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
@@ -16,7 +15,9 @@ import { ANIMATION_DURATION_MS, RADIUS, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
 import { useAndroidBackButton } from "@/hooks/useAndroidBackButton";
 
-export type ModalSheetProps = {
+import { useDismissal } from "./useDismissal";
+
+type ModalSheetProps = {
   title: string;
   renderContent(dismiss: () => void): ReactNode;
   /** Called after the closing animation. */
@@ -29,10 +30,10 @@ const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 export function ModalSheet({ title, renderContent, onDismiss }: ModalSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
-  const { dismissAll } = useBottomSheetModal();
+  const { dismiss, animatedIndex } = useDismissal(onDismiss);
 
   useEffect(() => modalRef.current?.present(), []);
-  useAndroidBackButton(dismissAll);
+  useAndroidBackButton(dismiss);
 
   return (
     <BottomSheetModal
@@ -42,6 +43,7 @@ export function ModalSheet({ title, renderContent, onDismiss }: ModalSheetProps)
       accessibilityRole="none"
       accessibilityLabel={null}
       topInset={insets.top + SPACING.lg}
+      animatedIndex={animatedIndex}
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
@@ -54,15 +56,15 @@ export function ModalSheet({ title, renderContent, onDismiss }: ModalSheetProps)
           aria-modal
           aria-label={title}
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-          onAccessibilityEscape={dismissAll}
+          onAccessibilityEscape={dismiss}
         >
           <Row style={styles.titleRow}>
             <AppText role="heading" variant="heading" style={styles.title}>
               {title}
             </AppText>
-            <CircleButton icon="close" label="Close" color="textMuted" onPress={dismissAll} />
+            <CircleButton icon="close" label="Close" color="textMuted" onPress={dismiss} />
           </Row>
-          {renderContent(dismissAll)}
+          {renderContent(dismiss)}
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -12,10 +12,10 @@ import { useConfirmSheet } from "./useConfirmSheet";
 /** Returns a function that deletes a trip after a confirmation, and then calls `onDeleted`. */
 export function useDeleteTrip(onDeleted?: () => void): (trip: TripDraft) => Promise<void> {
   const stores = useStores();
-  const confirm = useConfirmSheet();
+  const requestConfirmation = useConfirmSheet();
   return useAsyncAction(async (trip: TripDraft) => {
     const summary = `${formatKm(trip.distanceKm)} on ${formatDate(trip.startAt)}`;
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: "Delete this trip?",
       message: `${describeRoute(trip)}\n${summary}`.trim(),
       confirmLabel: "Delete trip",

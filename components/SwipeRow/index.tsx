@@ -10,7 +10,7 @@ import { SIZE, SPACING } from "@/constants/layout";
 import { type RowAction, SwipeActions } from "./SwipeActions";
 import { useSwipeState } from "./useSwipeState";
 
-export type RowHandlers = { onEdit(): void; onDuplicate?(): void; onDelete(): void };
+type RowHandlers = { onEdit(): void; onDuplicate?(): void; onDelete(): void };
 
 type SwipeRowProps = RowHandlers & {
   /** A change closes the row, because a list can recycle it for another item. */
@@ -24,7 +24,7 @@ type SwipeRowProps = RowHandlers & {
 /** A list card. A tap or a swipe to the right edits; a swipe to the left reveals the other actions. */
 export function SwipeRow(props: SwipeRowProps): ReactElement {
   const { itemId, menuTitle, isHighlighted, onEdit, children } = props;
-  const choose = useChoiceSheet();
+  const requestChoice = useChoiceSheet();
   const { swipeableRef, isDisplaced, handleDragStart, handleClose, closeRow } =
     useSwipeState(itemId);
   const actions = listRowActions(props);
@@ -37,7 +37,10 @@ export function SwipeRow(props: SwipeRowProps): ReactElement {
 
   async function openMenu(title: string): Promise<void> {
     performAction(
-      await choose({ title, choices: actions.map((action) => ({ ...action, value: action })) }),
+      await requestChoice({
+        title,
+        choices: actions.map((action) => ({ ...action, value: action })),
+      }),
     );
   }
 

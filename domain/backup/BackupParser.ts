@@ -5,6 +5,7 @@ import { BACKUP_FORMAT, BACKUP_VERSION, type BackupDocument, backupDocumentSchem
 import { TrackCollector } from "./TrackCollector";
 import { validateDocument } from "./validation";
 
+const CLOSING_BRACE = "}".charCodeAt(0);
 const SECTION_PATHS = Object.keys(backupDocumentSchema.shape).map((key) => `$.${key}`);
 
 /** Parses a backup file chunk by chunk. Both methods throw a BackupError to refuse the file. */
@@ -22,11 +23,11 @@ export class BackupParser {
 
   parseChunk(bytes: Uint8Array): void {
     try {
-      this.jsonParser.write(bytes);
+      this.consumeBytes(bytes);
     } catch {
       this.rejectMalformedJson();
     }
-    this.assertSupportedSoFar();
+    this.assertSupportedFormat();
   }
 
   finishDocument(): BackupDocument {
@@ -35,6 +36,21 @@ export class BackupParser {
     const document = validateDocument(this.sections);
     this.tracks.assertValid(document.trips);
     return document;
+  }
+
+  /** Points are nearly all of a file, and JSON.parse is several times faster than streaming them. */
+  private consumeBytes(bytes: Uint8Array): void {
+    const middleStart = bytes.indexOf(CLOSING_BRACE) + 1;
+    const middleEnd = bytes.lastIndexOf(CLOSING_BRACE) + 1;
+    const previousPointCount = this.tracks.pointCount;
+    this.jsonParser.write(bytes.subarray(0, middleStart));
+
+    const isAfterPoint = this.tracks.pointCount > previousPointCount;
+    const points = isAfterPoint
+      ? parseArrayContinuation(bytes.subarray(middleStart, middleEnd))
+      : null;
+    points?.forEach((point) => this.tracks.addPoint(point));
+    this.jsonParser.write(bytes.subarray(points ? middleEnd : middleStart));
   }
 
   private collectElement({ key, value, parent, stack }: ParsedElementInfo): void {
@@ -46,8 +62,8 @@ export class BackupParser {
     }
   }
 
-  /** The format and version can stand anywhere in the file, so either may still be unknown. */
-  private assertSupportedSoFar(): void {
+  /** The format and version can appear in any key order, so either may still be unknown. */
+  private assertSupportedFormat(): void {
     const { format, version } = this.sections;
     if (format === undefined) return;
     if (format !== BACKUP_FORMAT) throw new BackupError(BACKUP_MESSAGES.notBackup);
@@ -57,8 +73,18 @@ export class BackupParser {
   }
 
   private rejectMalformedJson(): never {
-    this.assertSupportedSoFar();
+    this.assertSupportedFormat();
     const hasBackupContent = Object.keys(this.sections).length > 0 || this.tracks.pointCount > 0;
     throw new BackupError(hasBackupContent ? BACKUP_MESSAGES.damaged : BACKUP_MESSAGES.notBackup);
+  }
+}
+
+/** Parses `bytes` of the form `,{...},{...}`. Returns null unless they are whole array elements. */
+function parseArrayContinuation(bytes: Uint8Array): unknown[] | null {
+  try {
+    const text = new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+    return JSON.parse(`[null${text}]`).slice(1);
+  } catch {
+    return null;
   }
 }

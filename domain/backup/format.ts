@@ -28,6 +28,11 @@ const utcTimestampSchema = fileTimestampSchema
   .transform((text) => new Date(text).toISOString())
   .pipe(timestampSchema);
 
+const creationDateSchema = z.union([
+  utcTimestampSchema,
+  z.iso.date().transform((text) => new Date(text).toISOString()),
+]);
+
 export const backupPointSchema = z.object({
   tripId: z.string(),
   seq: z.int().nonnegative(),
@@ -48,9 +53,9 @@ export const backupDocumentSchema = z.object({
     driverSchema
       .omit({ photoCrop: true })
       .partial({ avatarColorIndex: true })
-      .extend({ createdAt: utcTimestampSchema }),
+      .extend({ createdAt: creationDateSchema }),
   ),
-  vehicles: z.array(vehicleSchema.extend({ createdAt: utcTimestampSchema })),
+  vehicles: z.array(vehicleSchema.extend({ createdAt: creationDateSchema })),
   trips: z.array(
     tripSchema.extend({
       startAt: utcTimestampSchema,

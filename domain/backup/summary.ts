@@ -3,7 +3,7 @@ import { differenceInDays } from "date-fns/differenceInDays";
 import { sumDistanceKm } from "../distance";
 import type { TripLog } from "../tripLog";
 
-export const MAX_BACKUP_AGE_DAYS = 30;
+const MAX_BACKUP_AGE_DAYS = 30;
 
 export type LogSummary = Record<"drivers" | "vehicles" | "trips" | "tags" | "totalKm", number>;
 

@@ -65,7 +65,7 @@ export function panCrop(crop: PhotoCrop, deltaX: number, deltaY: number): PhotoC
   return { ...crop, offsetX: crop.offsetX + deltaX, offsetY: crop.offsetY + deltaY };
 }
 
-/** Turns the content of the circle clockwise by 90 degrees. */
+/** Rotates the content of the circle clockwise by 90 degrees. */
 export function rotateCrop(crop: PhotoCrop): PhotoCrop {
   const quarterTurns = (crop.quarterTurns + 1) % 4;
   return { ...crop, quarterTurns, offsetX: -crop.offsetY, offsetY: crop.offsetX };

@@ -15,7 +15,7 @@ import {
 } from "../schemas";
 import { sumDurationMin, sumManoeuvres } from "../trips";
 
-export type Tally<Type> = { type: Type; count: number };
+export type CategoryCount<Type> = { type: Type; count: number };
 export type MonthDistance = { month: Date; distanceKm: number };
 export type VehicleDistance = { vehicleId: string | null; distanceKm: number };
 
@@ -31,10 +31,10 @@ export type Statistics = {
   dayKm: number;
   nightKm: number;
   /** Trip counts. One trip can count for several types. */
-  weather: Tally<WeatherType>[];
+  weather: CategoryCount<WeatherType>[];
   /** Trip counts. One trip can count for several types. */
-  roads: Tally<RoadType>[];
-  manoeuvres: Tally<ManoeuvreType>[];
+  roads: CategoryCount<RoadType>[];
+  manoeuvres: CategoryCount<ManoeuvreType>[];
   /** Monday first. */
   tripCountByWeekday: number[];
   tripCountByHour: number[];
@@ -42,7 +42,6 @@ export type Statistics = {
 
 /** `trips` must be sorted by their start. */
 export function computeStatistics(trips: Trip[], now: Date): Statistics {
-  const countTrips = (predicate: (trip: Trip) => boolean): number => trips.filter(predicate).length;
   return {
     tripCount: trips.length,
     totalKm: sumDistanceKm(trips),
@@ -51,17 +50,21 @@ export function computeStatistics(trips: Trip[], now: Date): Statistics {
     vehicles: sumByVehicle(trips),
     dayKm: sumDistanceKm(trips.filter((trip) => !trip.night)),
     nightKm: sumDistanceKm(trips.filter((trip) => trip.night)),
-    weather: WEATHER_TYPES.map((type) => ({
-      type,
-      count: countTrips((trip) => trip.weather.includes(type)),
-    })),
-    roads: ROAD_TYPES.map((type) => ({
-      type,
-      count: countTrips((trip) => trip.roads.includes(type)),
-    })),
+    weather: countOccurrences(
+      WEATHER_TYPES,
+      trips.flatMap((trip) => trip.weather),
+    ),
+    roads: countOccurrences(
+      ROAD_TYPES,
+      trips.flatMap((trip) => trip.roads),
+    ),
     manoeuvres: MANOEUVRE_TYPES.map((type) => ({ type, count: sumManoeuvres(trips, type) })),
     ...countByStartTime(trips),
   };
+}
+
+function countOccurrences<Type>(types: readonly Type[], values: Type[]): CategoryCount<Type>[] {
+  return types.map((type) => ({ type, count: values.filter((value) => value === type).length }));
 }
 
 function sumByMonth(trips: Trip[], now: Date): MonthDistance[] {

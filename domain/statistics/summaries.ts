@@ -6,7 +6,7 @@ import { formatKm } from "@/utils/formatNumber";
 
 import { sumDistanceKm } from "../distance";
 import type { Trip } from "../schemas";
-import type { Statistics, Tally } from ".";
+import type { CategoryCount, Statistics } from ".";
 import { forecastGoalDate } from "./forecast";
 
 function findIndexOfMax(values: number[]): number {
@@ -57,14 +57,14 @@ export function summarizeDayAndNight({ dayKm, nightKm, totalKm }: Statistics): s
 
 /** Names the types that have not been practised or, if there are none, the least practised. */
 export function summarizePractice<Type extends string>(
-  tallies: Tally<Type>[],
+  counts: CategoryCount<Type>[],
   labels: Record<Type, string>,
 ): string {
-  const minCount = Math.min(...tallies.map((tally) => tally.count));
-  const leastPractised = tallies.filter((tally) => tally.count === minCount);
-  const names = leastPractised.map((tally) => uncapitalizeLabel(labels[tally.type])).join(", ");
+  const minCount = Math.min(...counts.map((entry) => entry.count));
+  const leastPractised = counts.filter((entry) => entry.count === minCount);
+  const names = leastPractised.map((entry) => uncapitalizeLabel(labels[entry.type])).join(", ");
   if (minCount === 0) return `Still to practise: ${names}.`;
-  if (leastPractised.length === tallies.length) return "You have practised them all equally.";
+  if (leastPractised.length === counts.length) return "You have practised them all equally.";
   return `You have tried them all. Least practised: ${names}.`;
 }
 

@@ -1,6 +1,6 @@
 import type { Coordinates } from "./geometry";
 
-export type Bounds = { center: Coordinates; latSpan: number; lonSpan: number };
+type Bounds = { center: Coordinates; latSpan: number; lonSpan: number };
 
 /** Maps a longitude, or a difference of two, into the range -180 to 180. */
 export function wrapLongitude(degrees: number): number {

@@ -24,11 +24,11 @@ export class ConnectionPool {
 
   constructor(private readonly createReply: (received: ReceivedRequest) => Reply) {}
 
-  accept(connection: TcpConnection): void {
+  acceptConnection(connection: TcpConnection): void {
     const parser = new RequestParser();
     let reply: Reply | undefined;
     connection.onClose(() => {
-      this.release(connection);
+      this.releaseConnection(connection);
       reply?.onSent?.();
     });
     connection.onData((bytes) => {
@@ -42,8 +42,8 @@ export class ConnectionPool {
     if (this.timers.size > MAX_CONNECTION_COUNT) this.destroyOldestIdleConnection();
   }
 
-  destroyAll(): void {
-    [...this.timers.keys()].forEach((connection) => this.destroy(connection));
+  destroyAllConnections(): void {
+    [...this.timers.keys()].forEach((connection) => this.destroyConnection(connection));
   }
 
   private sendResponse(connection: TcpConnection, response: HttpResponse): void {
@@ -58,21 +58,21 @@ export class ConnectionPool {
     const idleConnection = [...this.timers.keys()].find(
       (connection) => !this.respondingConnections.has(connection),
     );
-    if (idleConnection) this.destroy(idleConnection);
+    if (idleConnection) this.destroyConnection(idleConnection);
   }
 
   private restartTimer(connection: TcpConnection, timeoutMs: number): void {
     clearTimeout(this.timers.get(connection));
-    const timer = setTimeout(() => this.destroy(connection), timeoutMs);
+    const timer = setTimeout(() => this.destroyConnection(connection), timeoutMs);
     this.timers.set(connection, timer);
   }
 
-  private destroy(connection: TcpConnection): void {
-    this.release(connection);
+  private destroyConnection(connection: TcpConnection): void {
+    this.releaseConnection(connection);
     connection.destroy();
   }
 
-  private release(connection: TcpConnection): void {
+  private releaseConnection(connection: TcpConnection): void {
     clearTimeout(this.timers.get(connection));
     this.timers.delete(connection);
   }

@@ -1,4 +1,4 @@
-export const MAX_REQUEST_BYTES = 16 * 1024;
+const MAX_REQUEST_BYTES = 16 * 1024;
 
 export type HttpRequest = {
   method: string;

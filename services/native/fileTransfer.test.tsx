@@ -7,6 +7,7 @@ import { Directory, File, mockFiles } from "@/test/setup/fileSystemMock";
 import { fileTransfer } from "./fileTransfer";
 
 jest.mock("expo-file-system", () => jest.requireActual("@/test/setup/fileSystemMock"));
+jest.mock("expo-file-system/legacy", () => jest.requireActual("@/test/setup/fileSystemMock"));
 jest.mock("expo-document-picker");
 jest.mock("expo-sharing");
 

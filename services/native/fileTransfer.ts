@@ -1,5 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
+import { copyAsync } from "expo-file-system/legacy";
 import { shareAsync } from "expo-sharing";
 import { Platform, Share } from "react-native";
 
@@ -62,7 +63,8 @@ async function saveToPickedDirectory(file: OutputFile): Promise<SaveOutcome> {
 
 async function readPickedFile(uri: string, onChunk: (bytes: Uint8Array) => void): Promise<void> {
   const cacheFile = prepareCacheFile("input");
-  await new File(uri).copy(cacheFile);
+  // File.copy yields an empty file from an Android provider that streams through a pipe.
+  await copyAsync({ from: uri, to: cacheFile.uri });
   const handle = cacheFile.open();
   try {
     let bytes = handle.readBytes(READ_CHUNK_BYTES);

@@ -33,9 +33,12 @@ test.each([
   expect(await readText(text)).toEqual(await readText(TEXT));
 });
 
-test("reads a file identically one byte at a time", async () => {
-  expect(await readText(`\ufeff${TEXT}`, 1)).toEqual(await readText(TEXT));
-});
+test.each([1, 7, 150, 400, 1000])(
+  "reads a file identically in chunks of %d bytes",
+  async (chunkBytes) => {
+    expect(await readText(`\ufeff${reverseKeys(TEXT)}`, chunkBytes)).toEqual(await readText(TEXT));
+  },
+);
 
 test.each([
   ["an empty file", "", "notBackup"],
@@ -107,6 +110,14 @@ test.each([
   ],
 ])("reports: %s", async (expectedMessage, applyEdit) => {
   await expect(readText(editDocument(applyEdit))).rejects.toThrow(expectedMessage);
+});
+
+test("accepts a creation date without a time", async () => {
+  const { log } = await readText(
+    editDocument((file) => (file.drivers[0].createdAt = "2026-09-01")),
+  );
+
+  expect(log.drivers[0].createdAt).toBe("2026-09-01T00:00:00.000Z");
 });
 
 test("refuses a file over 500 MB without reading it", async () => {

@@ -64,18 +64,21 @@ test("any log is identical after a backup and a restore on another device", asyn
 test.each([
   ["photoStorage", 0],
   ...Array.from({ length: RESTORE_WRITE_COUNT }, (_, index) => ["keyValueStorage", index]),
-])("the previous data stays whole if %s fails after %d writes", async (storageName, writeCount) => {
-  const { stores, services } = await createStoresWithPhoto(buildGpsTripSeed());
-  const expectedData = await readUserData(stores);
-  services[storageName].remainingWriteCount = writeCount;
+])(
+  "the previous data is unchanged if %s fails after %d writes",
+  async (storageName, writeCount) => {
+    const { stores, services } = await createStoresWithPhoto(buildGpsTripSeed());
+    const expectedData = await readUserData(stores);
+    services[storageName].remainingWriteCount = writeCount;
 
-  await expect(restoreText(stores, TEXT)).rejects.toThrow("Injected write failure");
+    await expect(restoreText(stores, TEXT)).rejects.toThrow("Injected write failure");
 
-  services[storageName].remainingWriteCount = Infinity;
-  expect(await readUserData(await launchStores(services))).toEqual(expectedData);
-});
+    services[storageName].remainingWriteCount = Infinity;
+    expect(await readUserData(await launchStores(services))).toEqual(expectedData);
+  },
+);
 
-test("the restored data stays whole if the app is killed after the last write", async () => {
+test("the restored data is complete if the app is killed after the last write", async () => {
   const { stores, services } = await createSeededStores();
   services.keyValueStorage.remainingWriteCount = RESTORE_WRITE_COUNT;
 

@@ -15,7 +15,7 @@ import type { ProgressListener } from "./writeBackup";
 /**
  * Replaces all data, including an unsaved recording, with `backup`. Everything is written under new
  * keys and file names, and one last write activates it, so a failure or kill before that write
- * leaves the previous data whole.
+ * leaves the previous data unchanged.
  */
 export async function restoreBackup(
   stores: Stores,

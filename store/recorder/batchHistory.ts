@@ -5,6 +5,7 @@ import type { LocationFix } from "@/domain/track/fixRules";
 import type { AppliedBatch } from "../state";
 
 const MAX_HISTORY_FIX_COUNT = 60;
+const MAX_DELAY_MS = 60_000;
 
 /**
  * Returns the batch to apply and the history that ends with it. If `newBatch` is late, the result
@@ -29,14 +30,17 @@ function listFixes(batches: AppliedBatch[]): LocationFix[] {
   return batches.flatMap((batch) => batch.fixes);
 }
 
-/** Returns true if `fix` is later than the state before `batch` and earlier than one of its fixes. */
+/** Returns true if `fix` follows the state before `batch` and shortly precedes one of its fixes. */
 function isWithinBatch(
   { timestampMs }: LocationFix,
   { fixes, previousState }: AppliedBatch,
 ): boolean {
   const { lastValidFix, resumedAtMs } = previousState.recording;
   const startMs = lastValidFix?.timestampMs ?? resumedAtMs;
-  return timestampMs >= startMs && fixes.some((other) => other.timestampMs > timestampMs);
+  const delaysMs = fixes.map((other) => other.timestampMs - timestampMs);
+  return (
+    timestampMs >= startMs && delaysMs.some((delayMs) => delayMs > 0 && delayMs <= MAX_DELAY_MS)
+  );
 }
 
 function trimHistory(history: AppliedBatch[]): AppliedBatch[] {

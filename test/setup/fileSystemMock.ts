@@ -82,3 +82,7 @@ export const Paths = {
   document: new Directory("file:///documents"),
   cache: new Directory("file:///cache"),
 };
+
+export function copyAsync({ from, to }) {
+  return new File(from).copy(new File(to));
+}

@@ -24,7 +24,7 @@ const SHARE_CONFIRMATION: Confirmation = {
 
 export function useCreateBackup(): BackupCreation {
   const stores = useStores();
-  const confirm = useConfirmSheet();
+  const requestConfirmation = useConfirmSheet();
   const { progress, runTask } = useProgressTask();
   const [unreadableTrackCount, setUnreadableTrackCount] = useState(0);
 
@@ -34,7 +34,7 @@ export function useCreateBackup(): BackupCreation {
     );
     setUnreadableTrackCount(result.unreadableTrackCount);
     if (result.outcome === "cancelled") return;
-    if (result.outcome === "shared" && !(await confirm(SHARE_CONFIRMATION))) return;
+    if (result.outcome === "shared" && !(await requestConfirmation(SHARE_CONFIRMATION))) return;
     await markBackupSaved(stores);
     if (result.outcome === "saved") showSuccessToast("Backup saved");
   }, "The backup could not be completed. Free up some space or choose another place, then try again.");

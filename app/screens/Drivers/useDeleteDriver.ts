@@ -13,11 +13,11 @@ import { showSuccessToast } from "@/utils/toast";
 export function useDeleteDriver(driver: Driver): () => Promise<void> {
   const stores = useStores();
   const navigation = useAppNavigation();
-  const confirm = useConfirmSheet();
+  const requestConfirmation = useConfirmSheet();
   const { trips, totalKm } = useDriverProgress(driver);
 
   async function explainRefusal(): Promise<void> {
-    const shouldOpenRecord = await confirm({
+    const shouldOpenRecord = await requestConfirmation({
       title: "This driver cannot be deleted yet",
       message: `${driver.name} has a drive that is not saved. Save or discard it first.`,
       confirmLabel: "Go to the drive",
@@ -28,7 +28,7 @@ export function useDeleteDriver(driver: Driver): () => Promise<void> {
 
   return useAsyncAction(async () => {
     if (hasUnsavedRecording(stores, driver.id)) return explainRefusal();
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: `Delete ${driver.name}?`,
       message: `This also deletes their ${formatCount(trips.length, "trip")} (${formatKm(totalKm)}), routes, badges and photo. It cannot be undone.`,
       confirmLabel: "Delete driver",

@@ -32,8 +32,13 @@ export function usePrintSession(): PrintSessionControls {
 
   useEffect(() => () => session?.end("stopped"), [session]);
   useEffect(() => void session?.bindAddress(wifiAddress ?? null), [session, wifiAddress]);
-  // The system may have closed the socket while the app was suspended.
-  useForegroundListener(() => void session?.bindAddress(wifiAddress ?? null));
+  // While the app was suspended, the system may have closed the socket or changed the address.
+  useForegroundListener(() => {
+    readWifiAddress(services.networkMonitor).then(
+      (address) => session?.bindAddress(address),
+      () => session?.end("failed"),
+    );
+  });
 
   return {
     wifiAddress,

@@ -25,7 +25,7 @@ export type RestoreFlow = {
 
 export function useRestoreFlow(): RestoreFlow {
   const stores = useStores();
-  const confirm = useConfirmSheet();
+  const requestConfirmation = useConfirmSheet();
   const { progress, runTask } = useProgressTask();
   const [step, setStep] = useState<RestoreStep>({ name: "start" });
   const showFailure = (message: string): void => setStep({ name: "failed", message });
@@ -46,7 +46,7 @@ export function useRestoreFlow(): RestoreFlow {
 
   async function restoreIfConfirmed(backup: Backup): Promise<void> {
     const hasRecording = stores.recorder.getState().recording !== null;
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: "Replace everything on this phone?",
       message:
         "All drivers, vehicles and trips will be replaced by the backup. This cannot be undone.",

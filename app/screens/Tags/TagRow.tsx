@@ -16,7 +16,7 @@ import { showSuccessToast } from "@/utils/toast";
 export function TagRow({ item: tag }: { item: Tag }): ReactElement {
   const stores = useStores();
   const navigation = useAppNavigation();
-  const confirm = useConfirmSheet();
+  const requestConfirmation = useConfirmSheet();
   const tripCount = useTripLog(
     (log) => log.trips.filter((trip) => trip.tagIds.includes(tag.id)).length,
   );
@@ -25,7 +25,13 @@ export function TagRow({ item: tag }: { item: Tag }): ReactElement {
   const confirmAndDelete = useAsyncAction(async () => {
     const message =
       tripCount > 0 ? `${usage} will stay in the log, without this tag.` : "No trip uses this tag.";
-    if (!(await confirm({ title: `Delete “${tag.name}”?`, message, confirmLabel: "Delete tag" })))
+    if (
+      !(await requestConfirmation({
+        title: `Delete “${tag.name}”?`,
+        message,
+        confirmLabel: "Delete tag",
+      }))
+    )
       return;
     await deleteTag(stores, tag.id);
     showSuccessToast("Tag deleted");

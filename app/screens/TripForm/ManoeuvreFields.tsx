@@ -11,6 +11,7 @@ import { Section } from "@/components/Section";
 import { MANOEUVRE_ICONS } from "@/constants/icons";
 import { MANOEUVRE_LABELS } from "@/constants/labels";
 import { MANOEUVRE_TYPES, type ManoeuvreType } from "@/domain/schemas";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { triggerLightHaptic } from "@/utils/haptics";
 
 import type { TripFieldsProps } from "./useTripForm";
@@ -35,6 +36,7 @@ function ManoeuvreStepper({ form, type }: ManoeuvreStepperProps): ReactElement {
     name: `manoeuvres.${type}`,
   }).field;
   const label = MANOEUVRE_LABELS[type];
+  useAnnouncement(`${label}: ${value}`);
 
   function changeCount(step: number): void {
     triggerLightHaptic();
@@ -52,7 +54,7 @@ function ManoeuvreStepper({ form, type }: ManoeuvreStepperProps): ReactElement {
         isDisabled={value === 0}
         onPress={() => changeCount(-1)}
       />
-      <AppText aria-live="polite" weight={600} isCentered isTabular style={styles.count}>
+      <AppText weight={600} isCentered isTabular style={styles.count}>
         {value}
       </AppText>
       <CircleButton

@@ -18,7 +18,7 @@ export function VehicleField({ form }: TripFieldsProps): ReactElement {
   const vehicles = useTripLog((log) => log.vehicles);
   const { randomGenerator } = useServices();
   const navigation = useAppNavigation();
-  const choose = useChoiceSheet();
+  const requestChoice = useChoiceSheet();
 
   // The vehicle form opens on top of this one. Its vehicle is selected once it has been saved.
   const [pendingVehicleId, setPendingVehicleId] = useState<string | null>(null);
@@ -34,7 +34,7 @@ export function VehicleField({ form }: TripFieldsProps): ReactElement {
   }
 
   async function chooseVehicle(): Promise<void> {
-    const choice = await choose<Vehicle | "none" | "add">({
+    const choice = await requestChoice<Vehicle | "none" | "add">({
       title: "Which vehicle?",
       choices: [
         ...vehicles.map((vehicle) => ({

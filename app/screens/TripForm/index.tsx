@@ -35,15 +35,15 @@ export function TripFormScreen({
 }: ScreenProps<"TripForm">): ReactElement {
   const stores = useStores();
   const [{ draft, isIdleTimeTrimmed }] = useState(() => buildInitialTrip(stores, params));
-  const { form, save, closeScreen } = useTripForm(draft, params.mode === "recorded");
+  const { form, save, closeScreen, getCurrentDraft } = useTripForm(
+    draft,
+    params.mode === "recorded",
+  );
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const hasSeveralDrivers = useTripLog((log) => log.drivers.length > 1);
   const driverField = useController({ control: form.control, name: "driverId" }).field;
 
-  function openMap(): void {
-    const { fromLabel, toLabel } = form.getValues();
-    navigation.navigate("TripMap", { trip: { ...draft, fromLabel, toLabel } });
-  }
+  const openMap = (): void => navigation.navigate("TripMap", { trip: getCurrentDraft() });
 
   return (
     <StackScreen

@@ -21,7 +21,12 @@ import { showSuccessToast } from "@/utils/toast";
 
 export type TripFieldsProps = { form: UseFormReturn<TripFormInput, unknown, TripFormOutput> };
 
-type TripForm = TripFieldsProps & { save: AsyncAction; closeScreen(): void };
+type TripForm = TripFieldsProps & {
+  save: AsyncAction;
+  closeScreen(): void;
+  /** Returns the trip as entered or, while a field is invalid, as the form opened. */
+  getCurrentDraft(): TripDraft;
+};
 
 const RECORDED_DISCARD_MESSAGE =
   "The details you entered will be lost. The drive itself stays on the Record tab.";
@@ -43,9 +48,14 @@ export function useTripForm(draft: TripDraft, isRecorded: boolean): TripForm {
     closeScreen(StackActions.popTo("Tabs", { screen: "Trips" }));
   }
 
+  function getCurrentDraft(): TripDraft {
+    const { data } = schema.safeParse(form.getValues());
+    return data ? { ...data, startAt: data.startAt.toISOString() } : draft;
+  }
+
   const save = useAsyncAction(
     form.handleSubmit(saveValues),
     `The trip could not be saved. ${STORAGE_ADVICE}`,
   );
-  return { form, save, closeScreen };
+  return { form, save, closeScreen, getCurrentDraft };
 }

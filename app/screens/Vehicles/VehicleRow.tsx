@@ -17,7 +17,7 @@ import { showSuccessToast } from "@/utils/toast";
 export function VehicleRow({ item: vehicle }: { item: Vehicle }): ReactElement {
   const stores = useStores();
   const navigation = useAppNavigation();
-  const confirm = useConfirmSheet();
+  const requestConfirmation = useConfirmSheet();
   const trips = useTripLog((log) => log.trips).filter((trip) => trip.vehicleId === vehicle.id);
 
   const duplicate = useAsyncAction(async () => {
@@ -31,7 +31,7 @@ export function VehicleRow({ item: vehicle }: { item: Vehicle }): ReactElement {
         ? `${formatCount(trips.length, "trip")} will stay in the log, without a vehicle.`
         : "No trip uses this vehicle.";
     if (
-      !(await confirm({
+      !(await requestConfirmation({
         title: `Delete ${vehicle.name}?`,
         message,
         confirmLabel: "Delete vehicle",

@@ -32,10 +32,9 @@ export function LivePanel({ recording, nowMs }: LivePanelProps): ReactElement {
       <View accessible>
         <AppText
           variant="display"
-          fontSize={isCompact ? 48 : 88}
+          fontSize={isCompact || recording.distanceKm >= 999 ? 48 : 88}
           color="onHero"
-          numberOfLines={1}
-          adjustsFontSizeToFit
+          allowFontScaling={false}
           isCentered
           isTabular
           style={styles.distance}

@@ -12,6 +12,7 @@ import { useTheme } from "@/context/ThemeContext";
 import { findById } from "@/domain/collections";
 import type { Recording } from "@/domain/recording";
 import { getSignalQuality, type SignalQuality } from "@/domain/recordingStatus";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { applyOpacity } from "@/utils/color";
 
 type LiveStatusProps = { recording: Recording; nowMs: number };
@@ -27,6 +28,8 @@ const SIGNAL_INDICATORS: Record<SignalQuality, { icon: IconName; label: string }
 export function LiveStatus({ recording, nowMs }: LiveStatusProps): ReactElement {
   const drivers = useTripLog((log) => log.drivers);
   const isPaused = recording.state === "paused";
+  const stateLabel = isPaused ? "Paused" : "Recording";
+  useAnnouncement(stateLabel);
   return (
     <View>
       <Row gap="xs" style={styles.row}>
@@ -36,8 +39,8 @@ export function LiveStatus({ recording, nowMs }: LiveStatusProps): ReactElement 
           ) : (
             <View style={styles.dot} />
           )}
-          <AppText aria-live="polite" variant="small" weight={600} color="onHero">
-            {isPaused ? "Paused" : "Recording"}
+          <AppText variant="small" weight={600} color="onHero">
+            {stateLabel}
           </AppText>
         </Row>
         {!isPaused && <SignalIndicator recording={recording} nowMs={nowMs} />}

@@ -16,13 +16,13 @@ import { formatKm } from "@/utils/formatNumber";
 export function UnsavedDriveView({ recording }: { recording: Recording }): ReactElement {
   const stores = useStores();
   const navigation = useAppNavigation();
-  const confirm = useConfirmSheet();
+  const requestConfirmation = useConfirmSheet();
   const driverName = useTripLog((log) => findById(log.drivers, recording.driverId)?.name);
   const distance = formatKm(recording.distanceKm);
   const start = `${formatDate(recording.startedAt)} at ${formatTime(recording.startedAt)}`;
 
   const discard = useAsyncAction(async () => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: "Discard this drive?",
       message: `Its ${distance} and its route will be lost. This cannot be undone.`,
       confirmLabel: "Discard drive",

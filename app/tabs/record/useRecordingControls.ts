@@ -20,12 +20,12 @@ const STOP_ERROR_MESSAGE = `The recording could not be stopped. ${STORAGE_ADVICE
 export function useRecordingControls(): RecordingControls {
   const stores = useStores();
   const navigation = useAppNavigation();
-  const confirm = useConfirmSheet();
-  const choose = useChoiceSheet();
+  const requestConfirmation = useConfirmSheet();
+  const requestChoice = useChoiceSheet();
   const openForm = (): void => navigation.navigate("TripForm", { mode: "recorded" });
 
   async function offerToDiscard(): Promise<void> {
-    const choice = await choose({
+    const choice = await requestChoice({
       title: "That was a very short drive",
       message: `Less than ${MIN_DISTANCE_KM} km was recorded.`,
       choices: [
@@ -60,7 +60,7 @@ export function useRecordingControls(): RecordingControls {
   }, STOP_ERROR_MESSAGE);
 
   const confirmStop = useAsyncAction(async () => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: "Stop recording?",
       message: "You can check the details before you save the trip.",
       confirmLabel: "Stop and review",

@@ -12,11 +12,14 @@ import { SIZE, SPACING } from "@/constants/layout";
 import { FONT_FAMILIES } from "@/constants/textStyles";
 import { useTripLog } from "@/context/StoresContext";
 import { describeTripTotals } from "@/domain/tripText";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import type { TripSearch } from "./useTripSearch";
 
 export function SearchControls({ search }: { search: TripSearch }): ReactElement {
   const tags = useTripLog((log) => log.tags);
+  const resultText = `Found ${describeTripTotals(search.matches)}`;
+  useAnnouncement(search.isFiltering ? resultText : undefined);
   return (
     <View style={styles.controls}>
       <Card style={styles.field}>
@@ -55,14 +58,8 @@ export function SearchControls({ search }: { search: TripSearch }): ReactElement
         </ChipScroller>
       )}
       {search.isFiltering && search.matches.length > 0 && (
-        <AppText
-          aria-live="polite"
-          variant="small"
-          weight={600}
-          color="primary"
-          style={styles.result}
-        >
-          Found {describeTripTotals(search.matches)}
+        <AppText variant="small" weight={600} color="primary" style={styles.result}>
+          {resultText}
         </AppText>
       )}
     </View>

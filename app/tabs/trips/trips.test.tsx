@@ -34,7 +34,7 @@ describe("search", () => {
   });
 });
 
-test("Undo is withdrawn 5 s after a deletion from the form", async () => {
+test("Undo expires 5 s after a deletion from the form", async () => {
   await renderApp({ trips: [MARKET_TRIP] });
   await performRowAction(/Market/, "Edit");
   await pressButton("Delete");

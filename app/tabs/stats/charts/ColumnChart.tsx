@@ -150,7 +150,8 @@ function Bars({ columns, height, columnWidth }: BarsProps): ReactElement {
 const styles = StyleSheet.create({
   scrollContent: { paddingBottom: 6 },
   bars: { overflow: "hidden", pointerEvents: "none" },
-  valueLabel: { width: LABEL_WIDTH, maxWidth: LABEL_WIDTH, marginBottom: 4 },
+  // The library's label container is only as wide and as high as the bar is wide.
+  valueLabel: { width: LABEL_WIDTH, maxWidth: LABEL_WIDTH, height: 16, marginBottom: 4 },
   axis: { flexDirection: "row" },
   axisCell: { alignItems: "center" },
   axisLabel: { width: LABEL_WIDTH, maxWidth: LABEL_WIDTH },

@@ -8,8 +8,8 @@ import type { Statistics } from "@/domain/statistics";
 import { summarizeDayAndNight, summarizePractice } from "@/domain/statistics/summaries";
 
 import { ChartCard } from "../charts/ChartCard";
+import { CountBars } from "../charts/CountBars";
 import { DonutChart } from "../charts/DonutChart";
-import { TallyBars } from "../charts/TallyBars";
 
 export function ConditionsPage({ statistics }: { statistics: Statistics }): ReactElement {
   const { dayKm, nightKm, weather } = statistics;
@@ -25,7 +25,7 @@ export function ConditionsPage({ statistics }: { statistics: Statistics }): Reac
         </DonutChart>
       </ChartCard>
       <ChartCard title="Weather" summary={summarizePractice(weather, WEATHER_LABELS)}>
-        <TallyBars tallies={weather} labels={WEATHER_LABELS} icons={WEATHER_ICONS} noun="trip" />
+        <CountBars counts={weather} labels={WEATHER_LABELS} icons={WEATHER_ICONS} noun="trip" />
       </ChartCard>
     </>
   );

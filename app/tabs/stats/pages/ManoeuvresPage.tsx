@@ -8,7 +8,7 @@ import { summarizePractice } from "@/domain/statistics/summaries";
 import { formatInteger } from "@/utils/formatNumber";
 
 import { ChartCard } from "../charts/ChartCard";
-import { TallyBars } from "../charts/TallyBars";
+import { CountBars } from "../charts/CountBars";
 
 export function ManoeuvresPage({ statistics }: { statistics: Statistics }): ReactElement {
   const { manoeuvres } = statistics;
@@ -20,8 +20,8 @@ export function ManoeuvresPage({ statistics }: { statistics: Statistics }): Reac
         title="Manoeuvres practised"
         summary={summarizePractice(manoeuvres, MANOEUVRE_LABELS)}
       >
-        <TallyBars
-          tallies={manoeuvres}
+        <CountBars
+          counts={manoeuvres}
           labels={MANOEUVRE_LABELS}
           icons={MANOEUVRE_ICONS}
           noun="time"

@@ -7,11 +7,11 @@ import { ProgressBar } from "@/components/ProgressBar";
 import { Row } from "@/components/Row";
 import type { IconName } from "@/constants/icons";
 import { SPACING } from "@/constants/layout";
-import type { Tally } from "@/domain/statistics";
+import type { CategoryCount } from "@/domain/statistics";
 import { formatCount } from "@/utils/formatNumber";
 
-type TallyBarsProps<Type extends string> = {
-  tallies: Tally<Type>[];
+type CountBarsProps<Type extends string> = {
+  counts: CategoryCount<Type>[];
   labels: Record<Type, string>;
   icons: Record<Type, IconName>;
   /** The singular of what is counted. */
@@ -19,14 +19,14 @@ type TallyBarsProps<Type extends string> = {
 };
 
 /** Horizontal bars, largest first. Each is relative to the largest count, not to their sum. */
-export function TallyBars<Type extends string>(props: TallyBarsProps<Type>): ReactElement {
-  const { tallies, labels, icons, noun } = props;
-  const sortedTallies = [...tallies].sort((left, right) => right.count - left.count);
-  const maxCount = sortedTallies[0].count || 1;
+export function CountBars<Type extends string>(props: CountBarsProps<Type>): ReactElement {
+  const { counts, labels, icons, noun } = props;
+  const sortedCounts = [...counts].sort((left, right) => right.count - left.count);
+  const maxCount = sortedCounts[0].count || 1;
 
   return (
     <View style={styles.list}>
-      {sortedTallies.map(({ type, count }) => (
+      {sortedCounts.map(({ type, count }) => (
         <Row key={type} accessible>
           <Icon name={icons[type]} color={count > 0 ? "primary" : "textMuted"} size={24} />
           <View style={styles.content}>

@@ -1,0 +1,12 @@
+import { useEffect, useRef } from "react";
+import { AccessibilityInfo } from "react-native";
+
+/** Has a screen reader speak `message` whenever it changes. iOS has no live regions. */
+export function useAnnouncement(message: string | undefined): void {
+  const previousMessageRef = useRef(message);
+  useEffect(() => {
+    if (message && message !== previousMessageRef.current)
+      AccessibilityInfo.announceForAccessibility(message);
+    previousMessageRef.current = message;
+  }, [message]);
+}
