@@ -12,6 +12,9 @@ export const SIZE = {
   floatingButton: 58,
 } as const;
 
+/** Smaller screens use compact layouts. */
+export const MIN_REGULAR_SCREEN = { width: 350, height: 720 } as const;
+
 export const AVATAR_SIZE = { header: 32, list: 50 } as const;
 
 export const ANIMATION_DURATION_MS = 200;

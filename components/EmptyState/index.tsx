@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { SPACING } from "@/constants/layout";
+import { MIN_REGULAR_SCREEN, SPACING } from "@/constants/layout";
 
 type EmptyStateProps = {
   illustration: ReactNode;
@@ -15,11 +15,12 @@ type EmptyStateProps = {
 /** Explains why a screen has no content. It centres itself in the available height. */
 export function EmptyState(props: EmptyStateProps): ReactElement {
   const { illustration, title, message, children } = props;
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_SCREEN.width;
   return (
     <View style={styles.container}>
       {illustration}
       <View style={styles.texts}>
-        <AppText role="heading" variant="title" isCentered>
+        <AppText role="heading" variant="title" fontSize={isNarrow ? 20 : undefined} isCentered>
           {title}
         </AppText>
         <AppText variant="small" color="textMuted" isCentered style={styles.message}>

@@ -3,21 +3,19 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 
 import { KilometreMarker } from "@/components/KilometreMarker";
-import { RADIUS } from "@/constants/layout";
+import { MIN_REGULAR_SCREEN, RADIUS } from "@/constants/layout";
 import { SUN_COLOR } from "@/constants/palette";
 import { useTheme } from "@/context/ThemeContext";
 
 type RoadIllustrationProps = { markerText: string };
 
-const MAX_HEIGHT = 176;
-
 /** A road through hills, with a kilometre marker. It is lower on short screens. */
 export function RoadIllustration({ markerText }: RoadIllustrationProps): ReactElement {
   const theme = useTheme();
-  const height = Math.min(MAX_HEIGHT, useWindowDimensions().height * 0.22);
+  const height = useWindowDimensions().height < MIN_REGULAR_SCREEN.height ? 92 : 176;
   return (
     <View aria-hidden style={[styles.frame, { height, backgroundColor: theme.primarySoft }]}>
-      <Svg width="100%" height="100%" viewBox="0 0 358 176" preserveAspectRatio="xMidYMid slice">
+      <Svg width="100%" height="100%" viewBox="0 0 358 176" preserveAspectRatio="xMidYMax slice">
         <Circle cx={78} cy={45} r={22} fill={SUN_COLOR} />
         <Path
           d="M0 99C40 70 80 68 130 84S260 108 358 63V176H0z"

@@ -30,7 +30,14 @@ export function RouteSketch(props: RouteSketchProps): ReactElement {
       style={StyleSheet.absoluteFill}
       onLayout={onLayout}
     >
-      {width > 0 && <SizedRouteSketch {...props} width={width} height={height} strokeWidth={4.5} />}
+      {width > 0 && (
+        <SizedRouteSketch
+          {...props}
+          width={width}
+          height={height}
+          strokeWidth={Math.min(4.5, height / 22)}
+        />
+      )}
     </View>
   );
 }

@@ -8,15 +8,13 @@ import { Grid } from "@/components/Grid";
 import { Row } from "@/components/Row";
 import { ScrollBody } from "@/components/Screen/ScrollBody";
 import { StackScreen } from "@/components/Screen/StackScreen";
-import { SPACING } from "@/constants/layout";
+import { MIN_REGULAR_SCREEN, SPACING } from "@/constants/layout";
 import type { Driver } from "@/domain/schemas";
 import { useActiveDriver } from "@/hooks/useActiveDriver";
 import { useMilestones } from "@/hooks/useMilestones";
 import { formatCompactKm } from "@/utils/formatNumber";
 
 import { BadgeCard } from "./BadgeCard";
-
-const MIN_THREE_COLUMN_WIDTH = 350;
 
 export function BadgesScreen(): ReactElement {
   const driver = useActiveDriver();
@@ -48,7 +46,7 @@ function BadgeOverview({ driver }: { driver: Driver }): ReactElement {
           </View>
         </Row>
       </HeroCard>
-      <Grid columnCount={width / fontScale >= MIN_THREE_COLUMN_WIDTH ? 3 : 2}>
+      <Grid columnCount={width / fontScale >= MIN_REGULAR_SCREEN.width ? 3 : 2}>
         {milestones.map((milestone) => (
           <BadgeCard key={milestone.milestoneKm} {...milestone} />
         ))}

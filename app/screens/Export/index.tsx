@@ -5,7 +5,6 @@ import { Chip } from "@/components/Chip";
 import { ChipGroup } from "@/components/Form/ChipGroup";
 import { DateTimeField } from "@/components/Form/DateTimeField";
 import { DriverField } from "@/components/Form/DriverField";
-import { Grid } from "@/components/Grid";
 import { NoticeCard } from "@/components/NoticeCard";
 import { ScrollBody } from "@/components/Screen/ScrollBody";
 import { StackScreen } from "@/components/Screen/StackScreen";
@@ -74,21 +73,20 @@ export function ExportScreen(): ReactElement {
               />
             ))}
           </ChipGroup>
-          <Grid columnCount={2}>
-            <DateTimeField
-              label="First day"
-              mode="date"
-              value={range.start}
-              onChange={(start) => setPeriod({ ...range, start })}
-            />
-            <DateTimeField
-              label="Last day"
-              mode="date"
-              value={range.end}
-              isInvalid={isRangeReversed(range)}
-              onChange={(end) => setPeriod({ ...range, end })}
-            />
-          </Grid>
+
+          <DateTimeField
+            label="First day"
+            mode="date"
+            value={range.start}
+            onChange={(start) => setPeriod({ ...range, start })}
+          />
+          <DateTimeField
+            label="Last day"
+            mode="date"
+            value={range.end}
+            isInvalid={isRangeReversed(range)}
+            onChange={(end) => setPeriod({ ...range, end })}
+          />
         </Section>
         <Section title="In the file">
           <ExportSummary trips={trips} range={range} />

@@ -5,7 +5,7 @@ import { AppText } from "@/components/AppText";
 import { HeroCard } from "@/components/Card";
 import { Grid } from "@/components/Grid";
 import { RouteSketch } from "@/components/RouteSketch";
-import { RADIUS, SPACING } from "@/constants/layout";
+import { MIN_REGULAR_SCREEN, RADIUS, SPACING } from "@/constants/layout";
 import { useRecorder } from "@/context/StoresContext";
 import { useTheme } from "@/context/ThemeContext";
 import { computeElapsedMs, type Recording } from "@/domain/recording";
@@ -19,10 +19,11 @@ import { LiveStatus } from "./LiveStatus";
 type LivePanelProps = { recording: Recording; nowMs: number };
 type MetricProps = { value: string; label: string; fontSize: number };
 
-const MIN_REGULAR_SCREEN_HEIGHT = 720;
+/** From here on the distance has four digits, which need the compact font size. */
+const LONG_DISTANCE_KM = 999;
 
 export function LivePanel({ recording, nowMs }: LivePanelProps): ReactElement {
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_SCREEN_HEIGHT;
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_SCREEN.height;
   const metricFontSize = isCompact ? 22 : 32;
   const speedKmh = getCurrentSpeedKmh(recording, nowMs);
 
@@ -32,7 +33,7 @@ export function LivePanel({ recording, nowMs }: LivePanelProps): ReactElement {
       <View accessible>
         <AppText
           variant="display"
-          fontSize={isCompact || recording.distanceKm >= 999 ? 48 : 88}
+          fontSize={isCompact || recording.distanceKm >= LONG_DISTANCE_KM ? 48 : 88}
           color="onHero"
           allowFontScaling={false}
           isCentered
@@ -101,6 +102,6 @@ const styles = StyleSheet.create({
   panel: { flexGrow: 1 },
   compactPanel: { gap: SPACING.xs, padding: SPACING.md },
   distance: { letterSpacing: -2, marginBottom: -SPACING.xs },
-  route: { flexGrow: 1, minHeight: 64, justifyContent: "center", gap: SPACING.sm },
+  route: { flexGrow: 1, minHeight: 48, justifyContent: "center", gap: SPACING.sm },
   metric: { alignItems: "center", borderRadius: RADIUS.tab },
 });

@@ -62,5 +62,10 @@ export function LiveView({ recording }: { recording: Recording }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  controls: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: 2,
+    paddingBottom: SPACING.md,
+  },
 });

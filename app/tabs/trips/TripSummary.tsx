@@ -32,7 +32,7 @@ export function TripSummary({ trip, nowMs }: TripSummaryProps): ReactElement {
           <AppText weight={700}>
             {formatDecimal(trip.distanceKm)}
             <AppText variant="caption" color="textMuted">
-              {" km"}
+              {"\u00a0km"}
             </AppText>
           </AppText>
         </Row>
