@@ -2,7 +2,7 @@ import { eachMonthOfInterval } from "date-fns/eachMonthOfInterval";
 import { max } from "date-fns/max";
 import { min } from "date-fns/min";
 
-import { sumDistanceKm } from "../distance";
+import { roundToTenth, sumDistanceKm } from "../distance";
 import { groupTripsByMonth } from "../months";
 import {
   MANOEUVRE_TYPES,
@@ -13,7 +13,7 @@ import {
   WEATHER_TYPES,
   type WeatherType,
 } from "../schemas";
-import { sumDurationMin, sumManoeuvres } from "../trips";
+import { sumDurationMin } from "../trips";
 
 export type CategoryCount<Type> = { type: Type; count: number };
 export type MonthDistance = { month: Date; distanceKm: number };
@@ -42,29 +42,50 @@ export type Statistics = {
 
 /** `trips` must be sorted by their start. */
 export function computeStatistics(trips: Trip[], now: Date): Statistics {
+  const months = sumByMonth(trips, now);
+  const totalKm = sumDistanceKm(months);
+  const kmByVehicleId = new Map<string | null, number>();
+  const counts = new Map<WeatherType | RoadType | ManoeuvreType, number>();
+  const tripCountByWeekday = new Array<number>(7).fill(0);
+  const tripCountByHour = new Array<number>(24).fill(0);
+  let nightKm = 0;
+
+  for (const { vehicleId, distanceKm, night, weather, roads, manoeuvres, startAt } of trips) {
+    addToSum(kmByVehicleId, vehicleId, distanceKm);
+    if (night) nightKm += distanceKm;
+    for (const type of [...weather, ...roads]) addToSum(counts, type, 1);
+    for (const type of MANOEUVRE_TYPES) addToSum(counts, type, manoeuvres[type]);
+    const start = new Date(startAt);
+    // getDay returns 0 for Sunday.
+    tripCountByWeekday[(start.getDay() + 6) % 7] += 1;
+    tripCountByHour[start.getHours()] += 1;
+  }
+
   return {
     tripCount: trips.length,
-    totalKm: sumDistanceKm(trips),
+    totalKm,
     durationMin: sumDurationMin(trips),
-    months: sumByMonth(trips, now),
-    vehicles: sumByVehicle(trips),
-    dayKm: sumDistanceKm(trips.filter((trip) => !trip.night)),
-    nightKm: sumDistanceKm(trips.filter((trip) => trip.night)),
-    weather: countOccurrences(
-      WEATHER_TYPES,
-      trips.flatMap((trip) => trip.weather),
-    ),
-    roads: countOccurrences(
-      ROAD_TYPES,
-      trips.flatMap((trip) => trip.roads),
-    ),
-    manoeuvres: MANOEUVRE_TYPES.map((type) => ({ type, count: sumManoeuvres(trips, type) })),
-    ...countByStartTime(trips),
+    months,
+    vehicles: listVehicleDistances(kmByVehicleId),
+    dayKm: roundToTenth(totalKm - nightKm),
+    nightKm: roundToTenth(nightKm),
+    weather: listCounts(WEATHER_TYPES, counts),
+    roads: listCounts(ROAD_TYPES, counts),
+    manoeuvres: listCounts(MANOEUVRE_TYPES, counts),
+    tripCountByWeekday,
+    tripCountByHour,
   };
 }
 
-function countOccurrences<Type>(types: readonly Type[], values: Type[]): CategoryCount<Type>[] {
-  return types.map((type) => ({ type, count: values.filter((value) => value === type).length }));
+function addToSum<Key>(sums: Map<Key, number>, key: Key, amount: number): void {
+  sums.set(key, (sums.get(key) ?? 0) + amount);
+}
+
+function listCounts<Type extends string>(
+  types: readonly Type[],
+  counts: ReadonlyMap<string, number>,
+): CategoryCount<Type>[] {
+  return types.map((type) => ({ type, count: counts.get(type) ?? 0 }));
 }
 
 function sumByMonth(trips: Trip[], now: Date): MonthDistance[] {
@@ -78,26 +99,8 @@ function sumByMonth(trips: Trip[], now: Date): MonthDistance[] {
   }));
 }
 
-function sumByVehicle(trips: Trip[]): VehicleDistance[] {
-  const vehicleIds = new Set(trips.map((trip) => trip.vehicleId));
-  return [...vehicleIds]
-    .map((vehicleId) => ({
-      vehicleId,
-      distanceKm: sumDistanceKm(trips.filter((trip) => trip.vehicleId === vehicleId)),
-    }))
+function listVehicleDistances(kmByVehicleId: Map<string | null, number>): VehicleDistance[] {
+  return [...kmByVehicleId]
+    .map(([vehicleId, distanceKm]) => ({ vehicleId, distanceKm: roundToTenth(distanceKm) }))
     .sort((left, right) => right.distanceKm - left.distanceKm);
-}
-
-function countByStartTime(
-  trips: Trip[],
-): Pick<Statistics, "tripCountByWeekday" | "tripCountByHour"> {
-  const tripCountByWeekday = new Array<number>(7).fill(0);
-  const tripCountByHour = new Array<number>(24).fill(0);
-  for (const trip of trips) {
-    const start = new Date(trip.startAt);
-    // getDay returns 0 for Sunday.
-    tripCountByWeekday[(start.getDay() + 6) % 7] += 1;
-    tripCountByHour[start.getHours()] += 1;
-  }
-  return { tripCountByWeekday, tripCountByHour };
 }
