@@ -14,8 +14,11 @@ export function pressButton(name: string | RegExp) {
   return pressRole("button", name);
 }
 
-export function openTab(name: string) {
-  return pressRole(Platform.select({ ios: "button", android: "tab" }), name);
+/** On iOS a tab has the button role, and follows any button of the same name on the screen. */
+export async function openTab(name: string) {
+  const role = Platform.select({ ios: "button", android: "tab" });
+  await user.press(screen.getAllByRole(role, { name }).at(-1));
+  await advanceTimers();
 }
 
 /** Triggers the accessibility action that stands for a swipe on the row `name`. */
