@@ -20,7 +20,7 @@ const executablePath = findChromiumPath();
 export default defineConfig({
   testDir: "test",
   testMatch: "**/*.spec.ts",
-  globalSetup: "./test/e2e/checkBrowser.ts",
+  globalSetup: require.resolve("./test/e2e/checkBrowser.ts"),
   fullyParallel: true,
   workers: 2,
   timeout: 60_000,
@@ -35,6 +35,7 @@ export default defineConfig({
   },
   webServer: {
     command: `expo serve dev/dist --port ${PORT}`,
+    cwd: __dirname,
     port: PORT,
     env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   },

@@ -10,6 +10,8 @@ import { createPreviewServices, previewViews } from "./previewServices";
 filterLibraryWarning();
 
 void createPreviewServices().then((services) => {
+  // The UI benchmark times the launch from here, after the sample data has been generated.
+  performance.mark("app-start");
   const stores = createStores(services);
   registerRootComponent(() => (
     <PreviewFrame>
