@@ -19,7 +19,6 @@ export type FileTransfer = {
   /** Writes to a directory that the user picks on Android, and opens the share sheet on iOS. */
   saveFile(file: OutputFile): Promise<SaveOutcome>;
   shareFile(file: OutputFile): Promise<void>;
-  shareText(text: string): Promise<void>;
   /** Resolves to null if the user cancels. */
   pickFile(): Promise<InputFile | null>;
 };

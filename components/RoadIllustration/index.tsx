@@ -9,14 +9,18 @@ import { useTheme } from "@/context/ThemeContext";
 
 type RoadIllustrationProps = { markerText: string };
 
+const REGULAR_LAYOUT = { height: 176, sun: { cx: 78, cy: 45, r: 22 } };
+const COMPACT_LAYOUT = { height: 92, sun: { cx: 196, cy: 98, r: 18 } };
+
 /** A road through hills, with a kilometre marker. It is lower on short screens. */
 export function RoadIllustration({ markerText }: RoadIllustrationProps): ReactElement {
   const theme = useTheme();
-  const height = useWindowDimensions().height < MIN_REGULAR_SCREEN.height ? 92 : 176;
+  const { height, sun } =
+    useWindowDimensions().height < MIN_REGULAR_SCREEN.height ? COMPACT_LAYOUT : REGULAR_LAYOUT;
   return (
     <View aria-hidden style={[styles.frame, { height, backgroundColor: theme.primarySoft }]}>
       <Svg width="100%" height="100%" viewBox="0 0 358 176" preserveAspectRatio="xMidYMax slice">
-        <Circle cx={78} cy={45} r={22} fill={SUN_COLOR} />
+        <Circle {...sun} fill={SUN_COLOR} />
         <Path
           d="M0 99C40 70 80 68 130 84S260 108 358 63V176H0z"
           fill={theme.primary}

@@ -9,7 +9,7 @@ const SPEED_MPS = options.gps === "fast" ? 45 : 14;
 /** Drives an invented route in real time, at one fix a second. */
 export class SimulatedLocationTracker extends FakeLocationTracker {
   override access: LocationAccess = options.location ?? "granted";
-  private readonly route = generateRoute(61, SPEED_MPS);
+  private readonly route = generateRoute(59, SPEED_MPS);
   private timer?: ReturnType<typeof setTimeout>;
 
   override async startTask(): Promise<void> {

@@ -4,15 +4,11 @@ import { chooseFile } from "./chooseFile";
 
 const READ_CHUNK_BYTES = 1024 * 1024;
 
-function downloadParts(name: string, parts: string[]): void {
-  const href = URL.createObjectURL(new Blob(parts));
-  Object.assign(document.createElement("a"), { href, download: name }).click();
-}
-
 async function downloadFile({ name, writeContent }: OutputFile): Promise<void> {
   const parts: string[] = [];
   await writeContent((text) => parts.push(text));
-  downloadParts(name, parts);
+  const href = URL.createObjectURL(new Blob(parts));
+  Object.assign(document.createElement("a"), { href, download: name }).click();
 }
 
 /** Downloads stand in for saving and sharing, and an upload for the document picker. */
@@ -22,7 +18,6 @@ export const browserFileTransfer: FileTransfer = {
     return "saved";
   },
   shareFile: downloadFile,
-  shareText: async (text) => downloadParts("kilopost-report.txt", [text]),
   async pickFile() {
     const file = await chooseFile("*/*");
     if (!file) return null;

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { shareAsync } from "expo-sharing";
-import { Platform, Share } from "react-native";
+import { Platform } from "react-native";
 
 import { Directory, File, mockFiles } from "@/test/setup/fileSystemMock";
 
@@ -62,14 +62,6 @@ test("saving on iOS opens the share sheet and reports only that", async () => {
   expect(shareAsync).toHaveBeenCalledWith("file:///cache/transfer/backup.json", {
     mimeType: "application/json",
   });
-});
-
-test("shares text through React Native's share sheet", async () => {
-  jest.spyOn(Share, "share").mockResolvedValue({});
-
-  await fileTransfer.shareText("report");
-
-  expect(Share.share).toHaveBeenCalledWith({ message: "report" });
 });
 
 test("offers files of every type, without copying them first", async () => {

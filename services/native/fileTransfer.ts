@@ -2,7 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { copyAsync } from "expo-file-system/legacy";
 import { shareAsync } from "expo-sharing";
-import { Platform, Share } from "react-native";
+import { Platform } from "react-native";
 
 import type { FileTransfer, OutputFile, SaveOutcome } from "../fileTransfer";
 import { hasErrorCode } from "./hasErrorCode";
@@ -87,10 +87,6 @@ export const fileTransfer: FileTransfer = {
     return "shared";
   },
   shareFile,
-  async shareText(text) {
-    // expo-sharing accepts only files.
-    await Share.share({ message: text });
-  },
   async pickFile() {
     // Some Android providers classify JSON as octet-stream. Deferring the copy lets the caller
     // refuse a large file first.

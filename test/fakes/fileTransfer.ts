@@ -14,7 +14,6 @@ export function createInputFile(content: string | Uint8Array, chunkBytes = 65_53
 
 export class FakeFileTransfer implements FileTransfer {
   readonly outputFiles: { name: string; text: string }[] = [];
-  readonly sharedTexts: string[] = [];
   saveOutcome: SaveOutcome = "saved";
   pickedFile: InputFile | null = null;
 
@@ -27,10 +26,6 @@ export class FakeFileTransfer implements FileTransfer {
     const parts: string[] = [];
     await writeContent((text) => parts.push(text));
     this.outputFiles.push({ name, text: parts.join("") });
-  }
-
-  async shareText(text: string): Promise<void> {
-    this.sharedTexts.push(text);
   }
 
   async pickFile(): Promise<InputFile | null> {

@@ -30,7 +30,11 @@ export function BugReportScreen(): ReactElement {
   const share = useAsyncAction(
     handleSubmit(async ({ description }) => {
       const details = attachments.map((row) => row.join(": ")).join("\n");
-      await fileTransfer.shareText(`Kilopost bug report\n\n${description}\n\n${details}`);
+      await fileTransfer.shareFile({
+        name: "kilopost-bug-report.txt",
+        mimeType: "text/plain",
+        writeContent: async (appendText) => appendText(`${description}\n\n${details}\n`),
+      });
       // The text stays, because the share sheet may have been cancelled.
       reset({ description });
     }),

@@ -6,13 +6,14 @@ import { useForm, type UseFormReturn } from "react-hook-form";
 import { useDiscardGuard } from "@/components/Form/useDiscardGuard";
 import { STORAGE_ADVICE } from "@/constants/labels";
 import { useStores } from "@/context/StoresContext";
-import { appendUnique } from "@/domain/collections";
+import { appendUnique, findById } from "@/domain/collections";
 import {
   buildTripFormInput,
   createTripFormSchema,
   type TripFormInput,
   type TripFormOutput,
 } from "@/domain/forms/tripForm";
+import type { TripLog } from "@/domain/tripLog";
 import type { TripDraft } from "@/domain/trips";
 import { type AsyncAction, useAsyncAction } from "@/hooks/useAsyncAction";
 import { findOrCreateTag } from "@/store/tags";
@@ -44,7 +45,7 @@ export function useTripForm(draft: TripDraft, isRecorded: boolean): TripForm {
     const newTag = newTagName ? await findOrCreateTag(stores, newTagName) : null;
     const tagIds = newTag ? appendUnique(values.tagIds, newTag.id) : values.tagIds;
     await saveTrip(stores, { ...values, tagIds, startAt: startAt.toISOString() });
-    showSuccessToast("Trip saved");
+    showSuccessToast(describeSavedTrip(values.driverId, stores.tripLog.getState()));
     closeScreen(StackActions.popTo("Tabs", { screen: "Trips" }));
   }
 
@@ -58,4 +59,10 @@ export function useTripForm(draft: TripDraft, isRecorded: boolean): TripForm {
     `The trip could not be saved. ${STORAGE_ADVICE}`,
   );
   return { form, save, closeScreen, getCurrentDraft };
+}
+
+/** Names the driver if the trip is not in the list that the form returns to. */
+function describeSavedTrip(driverId: string, { drivers, settings }: TripLog): string {
+  if (driverId === settings.activeDriverId) return "Trip saved";
+  return `Trip saved for ${findById(drivers, driverId)?.name}`;
 }

@@ -115,7 +115,7 @@ test("a bug report contains only the typed text and the listed details", async (
 
   await pressButton("Share report");
 
-  expect(services.fileTransfer.sharedTexts).toEqual([
-    "Kilopost bug report\n\nThe map stayed grey.\n\nApp version: 1.0.0\nDevice: Pixel 8\nSystem: Android 16",
-  ]);
+  expect(services.fileTransfer.outputFiles[0].text).toBe(
+    "The map stayed grey.\n\nApp version: 1.0.0\nDevice: Pixel 8\nSystem: Android 16\n",
+  );
 });

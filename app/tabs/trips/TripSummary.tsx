@@ -75,7 +75,7 @@ function TripLabels({ trip }: { trip: Trip }): ReactElement | null {
 const styles = StyleSheet.create({
   texts: { flex: 1, gap: 3 },
   titleRow: { alignItems: "flex-start" },
-  route: { flex: 1 },
+  route: { flex: 1, minWidth: 0 },
   labels: { flexWrap: "wrap" },
   vehicle: { maxWidth: "100%", gap: 5, paddingRight: SPACING.xs },
   vehicleName: { flexShrink: 1 },

@@ -56,6 +56,7 @@ test("the form moves a trip to another driver", async () => {
   await pressButton("Save trip");
 
   expect(stores.tripLog.getState().trips).toMatchObject([{ driverId: "tom" }]);
+  expect(screen.getByText("Trip saved for Tom")).toBeVisible();
 });
 
 describe("address search", () => {
