@@ -115,7 +115,8 @@ function Bars({ columns, height, columnWidth }: BarsProps): ReactElement {
         yAxisExtraHeight={22}
         barWidth={barWidth}
         spacing={spacing}
-        initialSpacing={spacing / 2}
+        // The library applies this twice, which gives the intended half of `spacing`.
+        initialSpacing={spacing / 4}
         endSpacing={0}
         barBorderTopLeftRadius={Math.min(8, barWidth / 3)}
         barBorderTopRightRadius={Math.min(8, barWidth / 3)}
