@@ -44,10 +44,7 @@ function isWithinBatch(
 }
 
 function trimHistory(history: AppliedBatch[]): AppliedBatch[] {
-  let fixCount = 0;
-  const lastExcessIndex = history.findLastIndex((batch) => {
-    fixCount += batch.fixes.length;
-    return fixCount > MAX_HISTORY_FIX_COUNT;
-  });
-  return history.slice(lastExcessIndex + 1);
+  const batches = [...history];
+  while (listFixes(batches).length > MAX_HISTORY_FIX_COUNT) batches.shift();
+  return batches;
 }
