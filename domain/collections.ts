@@ -1,6 +1,9 @@
 type Identified = { id: string };
 
-export function findById<T extends Identified>(items: T[], id: string | null): T | undefined {
+export function findById<T extends Identified>(
+  items: T[],
+  id: string | null | undefined,
+): T | undefined {
   return items.find((item) => item.id === id);
 }
 

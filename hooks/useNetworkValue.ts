@@ -4,6 +4,7 @@ import { useServices } from "@/context/StoresContext";
 import type { NetworkMonitor } from "@/services/networkMonitor";
 
 import { useForegroundListener } from "./useForegroundListener";
+import { useInterval } from "./useInterval";
 
 /**
  * Returns the result of `readValue`, which must keep its identity, or undefined while that is
@@ -20,11 +21,7 @@ export function useNetworkValue<T>(
 
   useForegroundListener(requestRead);
   useEffect(() => networkMonitor.subscribe(requestRead), [networkMonitor]);
-  useEffect(() => {
-    if (pollIntervalMs === undefined) return;
-    const timer = setInterval(requestRead, pollIntervalMs);
-    return () => clearInterval(timer);
-  }, [pollIntervalMs]);
+  useInterval(requestRead, pollIntervalMs);
   useEffect(() => {
     readValue(networkMonitor).then(setValue, () => setValue(undefined));
   }, [networkMonitor, readValue, requestCount]);

@@ -48,7 +48,7 @@ export type RecorderState = {
   chunks: TrackPoint[][];
   /** The latest batches, oldest first. They are applied again if an earlier one arrives late. */
   recentBatches: AppliedBatch[];
-  /** True if the process was killed during the recording, until Resume or Finish. */
+  /** True if the process was killed during the recording, until it continues or is finished. */
   isInterrupted: boolean;
   /** True while the newest fixes exist only in memory. Each batch retries the write. */
   hasWriteError: boolean;

@@ -1,6 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { hide as hideSplashScreen } from "expo-splash-screen";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 
 import { THEMES } from "@/constants/themes";
 import { useTripLog } from "@/context/StoresContext";
@@ -20,6 +20,7 @@ export function AppShell(): ReactElement | null {
   const areFontsReady = useAppFonts();
   const isLoading = useTripLog((log) => log.loadStatus === "loading");
   const theme = useTripLog((log) => THEMES[log.settings.themeId]);
+  const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
   const navigationRef = useNavigationContainerRef<StackParams>();
   const [routeName, setRouteName] = useState<string>();
   if (isLoading || !areFontsReady) return null;
@@ -31,7 +32,7 @@ export function AppShell(): ReactElement | null {
       <SystemAppearance />
       <NavigationContainer
         ref={navigationRef}
-        theme={buildNavigationTheme(theme)}
+        theme={navigationTheme}
         documentTitle={{ enabled: false }}
         onReady={() => {
           hideSplashScreen();

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { AppText } from "@/components/AppText";
-import { Icon } from "@/components/Icon";
 import { IconTile } from "@/components/IconTile";
 import { ListItem } from "@/components/ListItem";
 import { PressableOpacity } from "@/components/PressableOpacity";
+import { RadioMark } from "@/components/RadioMark";
 import type { IconName } from "@/constants/icons";
 
 import { useOpenSheet } from "./useOpenSheet";
@@ -56,7 +56,7 @@ function ChoiceRow({ choice, onPress }: ChoiceRowProps): ReactElement {
         title={label}
         titleColor={isDestructive ? "danger" : "text"}
         subtitle={subtitle}
-        trailing={isSelected && <Icon name="check-circle" color="primary" size={24} />}
+        trailing={isSelected && <RadioMark isSelected />}
       />
     </PressableOpacity>
   );

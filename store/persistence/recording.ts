@@ -7,6 +7,7 @@ import type { TrackPoint } from "@/domain/track/geometry";
 import { type Generation, hasValue, readValue, removeValues, writeValue } from "./generation";
 import { getRecordingChunkKey, listRecordingChunkKeys, RECORDING_KEY } from "./keys";
 import { decodeTrack, encodedTrackSchema, encodeTrack } from "./trackEncoding";
+import { readPoints } from "./tracks";
 
 const CHUNK_POINT_COUNT = 100;
 
@@ -30,11 +31,7 @@ export function readRecordingChunks(
   generation: Generation,
   chunkCount: number,
 ): Promise<TrackPoint[][]> {
-  return Promise.all(
-    listRecordingChunkKeys(chunkCount).map(async (key) =>
-      decodeTrack((await readValue(generation, key, encodedTrackSchema.nullable())) ?? []),
-    ),
-  );
+  return Promise.all(listRecordingChunkKeys(chunkCount).map((key) => readPoints(generation, key)));
 }
 
 /** iOS drops a key after one failed read. Resolves to no points unless that happened to the row. */

@@ -7,10 +7,15 @@ import { decodeTrack, type EncodedTrack, encodedTrackSchema, encodeTrack } from 
 /** Exceeds one point a second for the longest valid trip (24 h), and fits in one stored value. */
 export const MAX_TRACK_POINT_COUNT = 90_000;
 
-/** Resolves to an empty array if the trip has no track. */
-export async function readTrack(generation: Generation, tripId: string): Promise<TrackPoint[]> {
-  const encoded = await readValue(generation, getTrackKey(tripId), encodedTrackSchema.nullable());
+/** Resolves to an empty array if `key` is missing. */
+export async function readPoints(generation: Generation, key: string): Promise<TrackPoint[]> {
+  const encoded = await readValue(generation, key, encodedTrackSchema.nullable());
   return decodeTrack(encoded ?? []);
+}
+
+/** Resolves to an empty array if the trip has no track. */
+export function readTrack(generation: Generation, tripId: string): Promise<TrackPoint[]> {
+  return readPoints(generation, getTrackKey(tripId));
 }
 
 export function writeTrack(

@@ -12,7 +12,7 @@ import { useTripLog } from "@/context/StoresContext";
 import { findById } from "@/domain/collections";
 
 export function DriverFormScreen({ route }: ScreenProps<"DriverForm">): ReactElement {
-  const driver = useTripLog((log) => findById(log.drivers, route.params.driverId ?? null));
+  const driver = useTripLog((log) => findById(log.drivers, route.params.driverId));
   const driverForm = useDriverForm(driver);
   const { form, hasChanges, save } = driverForm;
   const closeScreen = useDiscardGuard(hasChanges);

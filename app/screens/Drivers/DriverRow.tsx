@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { useAppNavigation } from "@/app/navigation/routes";
 import { DriverSummary } from "@/components/DriverSummary";
-import { Icon } from "@/components/Icon";
+import { RadioMark } from "@/components/RadioMark";
 import { SwipeRow } from "@/components/SwipeRow";
 import { STORAGE_ADVICE } from "@/constants/labels";
 import { useStores, useTripLog } from "@/context/StoresContext";
@@ -27,7 +27,7 @@ export function DriverRow({ item: driver }: { item: Driver }): ReactElement {
 
   const activeMark = (
     <View role="img" aria-label="Active driver">
-      <Icon name="check-circle" color="primary" size={24} />
+      <RadioMark isSelected />
     </View>
   );
 

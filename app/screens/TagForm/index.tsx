@@ -18,7 +18,7 @@ import { findOrCreateTag, renameTag } from "@/store/tags";
 export function TagFormScreen({ route }: ScreenProps<"TagForm">): ReactElement {
   const stores = useStores();
   const tags = useTripLog((log) => log.tags);
-  const tag = findById(tags, route.params.tagId ?? null);
+  const tag = findById(tags, route.params.tagId);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createTagFormSchema(tags.filter((other) => other !== tag))),
     defaultValues: { name: tag?.name ?? "" },

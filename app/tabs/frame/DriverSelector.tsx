@@ -10,6 +10,7 @@ import { DriverSummary } from "@/components/DriverSummary";
 import { Grid } from "@/components/Grid";
 import { Icon } from "@/components/Icon";
 import { PressableOpacity } from "@/components/PressableOpacity";
+import { RadioMark } from "@/components/RadioMark";
 import { useOpenSheet } from "@/components/Sheet/useOpenSheet";
 import { STORAGE_ADVICE } from "@/constants/labels";
 import { AVATAR_SIZE, SIZE } from "@/constants/layout";
@@ -73,10 +74,7 @@ function DriverOptions({ activeDriver, onSelect }: DriverOptionsProps): ReactEle
             isHighlighted={isActive}
             onPress={() => onSelect(driver)}
           >
-            <DriverSummary
-              driver={driver}
-              trailing={isActive && <Icon name="check-circle" color="primary" size={24} />}
-            />
+            <DriverSummary driver={driver} trailing={isActive && <RadioMark isSelected />} />
           </PressableCard>
         );
       })}

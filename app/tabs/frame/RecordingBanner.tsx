@@ -24,7 +24,7 @@ const STATE_INDICATORS: Record<Recording["state"], { icon: IconName; label: stri
 export function RecordingBanner(): ReactElement | null {
   const navigation = useAppNavigation();
   const recording = useRecorder((state) => state.recording);
-  const driver = useTripLog((log) => findById(log.drivers, recording?.driverId ?? null));
+  const driver = useTripLog((log) => findById(log.drivers, recording?.driverId));
   if (!recording || !driver) return null;
 
   const { icon, label } = STATE_INDICATORS[recording.state];

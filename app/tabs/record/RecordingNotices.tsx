@@ -1,10 +1,11 @@
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 
 import { ActionButton } from "@/components/ActionButton";
 import { NoticeCard } from "@/components/NoticeCard";
 import { useRecorder, useStores } from "@/context/StoresContext";
 import type { Recording } from "@/domain/recording";
 import { getSignalQuality } from "@/domain/recordingStatus";
+import { useInterval } from "@/hooks/useInterval";
 import { refreshLocationAccess } from "@/store/recorder/locationTask";
 
 import { useLocationProblem } from "./useLocationProblem";
@@ -22,10 +23,7 @@ export function RecordingNotices({ recording, nowMs }: RecordingNoticesProps): R
     recording.state === "recording" && getSignalQuality(recording, nowMs) === "lost";
 
   // Android sends no event when location is switched off from the quick settings.
-  useEffect(() => {
-    const timer = setInterval(() => void refreshLocationAccess(stores), ACCESS_POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [stores]);
+  useInterval(() => void refreshLocationAccess(stores), ACCESS_POLL_INTERVAL_MS);
 
   return (
     <>

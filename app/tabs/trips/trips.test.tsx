@@ -46,17 +46,28 @@ test("Undo expires 5 s after a deletion from the form", async () => {
   expect(undoButton).not.toBeOnTheScreen();
 });
 
-test("the form moves a trip to another driver", async () => {
-  const drivers = [buildDriver(), buildDriver({ id: "tom", name: "Tom" })];
-  const { stores } = await renderApp({ drivers, trips: [MARKET_TRIP] });
-  await pressButton(/Market/);
+describe("choosing another driver in the form", () => {
+  async function moveTripToTom() {
+    const drivers = [buildDriver(), buildDriver({ id: "tom", name: "Tom" })];
+    const app = await renderApp({ drivers, trips: [MARKET_TRIP] });
+    await pressButton(/Market/);
+    await pressButton("Driver: Léa Martin");
+    await pressRole("radio", "Tom");
+    await pressButton("Save trip");
+    return app;
+  }
 
-  await pressButton("Driver: Léa Martin");
-  await pressRole("radio", "Tom");
-  await pressButton("Save trip");
+  test("moves the trip", async () => {
+    const { stores } = await moveTripToTom();
 
-  expect(stores.tripLog.getState().trips).toMatchObject([{ driverId: "tom" }]);
-  expect(screen.getByText("Trip saved for Tom")).toBeVisible();
+    expect(stores.tripLog.getState().trips).toMatchObject([{ driverId: "tom" }]);
+  });
+
+  test("names that driver in the toast", async () => {
+    await moveTripToTom();
+
+    expect(screen.getByText("Trip saved for Tom")).toBeVisible();
+  });
 });
 
 describe("address search", () => {

@@ -16,7 +16,7 @@ import { DonutChart, type Slice } from "../charts/DonutChart";
 export function VehiclesPage({ statistics }: { statistics: Statistics }): ReactElement {
   const theme = useTheme();
   const vehicles = useTripLog((log) => log.vehicles);
-  const mainVehicle = findById(vehicles, statistics.vehicles.at(0)?.vehicleId ?? null);
+  const mainVehicle = findById(vehicles, statistics.vehicles.at(0)?.vehicleId);
   const slices = statistics.vehicles.map(({ vehicleId, distanceKm }): Slice => {
     const vehicle = findById(vehicles, vehicleId);
     if (!vehicle) return { label: NO_VEHICLE_LABEL, distanceKm, color: theme.border };
