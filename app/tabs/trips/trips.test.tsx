@@ -46,6 +46,20 @@ test("Undo expires 5 s after a deletion from the form", async () => {
   expect(undoButton).not.toBeOnTheScreen();
 });
 
+test("a failed Undo can be retried after its 5 s", async () => {
+  const { services } = await renderApp({ trips: [MARKET_TRIP] });
+  await performRowAction(/Market/, "Delete");
+  await pressButton("Delete trip");
+  services.keyValueStorage.remainingWriteCount = 0;
+  await pressButton("Undo");
+  await advanceTimers(10_000);
+
+  services.keyValueStorage.remainingWriteCount = Infinity;
+  await pressButton("Try again");
+
+  expect(screen.getByText("Home → Market")).toBeVisible();
+});
+
 describe("choosing another driver in the form", () => {
   async function moveTripToTom() {
     const drivers = [buildDriver(), buildDriver({ id: "tom", name: "Tom" })];
